@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import { LANGUAGE_DATA_PATH } from '../../dev/ocr/copyOcrAssets.js';
+import { WORKING_SIDE } from '../../dev/ocr/prepareImage.js';
+import { createOcrWorker, recognizeImage } from '../../dev/ocr/recognizeImage.js';
+
+function createRecognizer(worker) {
+  return {
+    async recognize(uri) {
+      const { data, info } = await sharp(uri)
+        .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside' })
+        .ensureAlpha()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      return recognizeImage(worker, { data, width: info.width, height: info.height });
+    },
+  };
+}
+
+function createImageProcessor(outputDirectory) {
+  return {
+    async transformImage(sourceUri, { maxSide, rotation, quality }) {
+      const uri = path.join(outputDirectory, `${randomUUID()}.jpg`);
+      const { width, height } = await sharp(sourceUri)
+        .autoOrient()
+        .rotate(rotation)
+        .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: Math.round(quality * 100) })
+        .toFile(uri);
+      return { uri, width, height };
+    },
+  };
+}
+
+const files = {
+  getFileSize: async (uri) => (await stat(uri)).size,
+  deleteTemporaryFile: (uri) => rm(uri, { force: true }),
+};
+
+/** Returns the adapters of `scanCard` for Node, where a URI is a file path. */
+export async function createNodeAdapters() {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'bogase-scan-'));
+  const worker = await createOcrWorker({ langPath: path.dirname(LANGUAGE_DATA_PATH) });
+  return {
+    recognizer: createRecognizer(worker),
+    imageProcessor: createImageProcessor(outputDirectory),
+    files,
+    async dispose() {
+      await worker.terminate();
+      await rm(outputDirectory, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { EMPTY_READING, parseCard } from '../domain/card/parseCard.js';
+import { createScanImages } from './scanImages.js';
+import { withTimeout } from './withTimeout.js';
+
+const SCAN_TIMEOUT_MS = 20_000;
+const PREVIOUS_CALL_TIMEOUT_MS = 3_000;
+
+/** Clockwise degrees. A sideways photo is more common than an upside-down one. */
+const ROTATIONS = [0, 90, 270, 180];
+/** This many parameters prove the orientation, so no further rotation is tried. */
+const SUFFICIENT_PARAMETER_COUNT = 2;
+
+const ABORTED_SCAN = { outcome: 'unread', imageUri: null, reading: EMPTY_READING };
+
+const lastCallByRecognizer = new WeakMap();
+
+const ignoreError = () => {};
+
+function countParameters({ fields, unreadReasons }) {
+  return Object.values(fields).filter(Boolean).length + Object.keys(unreadReasons).length;
+}
+
+async function readImage(uri, recognizer, images) {
+  // Recognition cannot be cancelled, so the call of an abandoned scan may still be running.
+  const previousCall = lastCallByRecognizer.get(recognizer);
+  if (previousCall) await withTimeout(previousCall, PREVIOUS_CALL_TIMEOUT_MS).catch(ignoreError);
+  images.assertOpen();
+
+  try {
+    const call = recognizer.recognize(uri);
+    lastCallByRecognizer.set(recognizer, call);
+    return parseCard(await call);
+  } catch {
+    return EMPTY_READING;
+  }
+}
+
+/** Calls `onProgress` with each scan result that improves on the previous one. */
+async function readRotations(sourceUri, recognizer, images, onProgress) {
+  const baseUri = await images.encodeForRecognition(sourceUri, 0);
+  let imageUri = await images.encodeForStorage(baseUri, 0);
+  onProgress({ outcome: 'unread', imageUri, reading: EMPTY_READING });
+
+  let bestCount = 0;
+  for (const rotation of ROTATIONS) {
+    const uri = rotation === 0 ? baseUri : await images.encodeForRecognition(baseUri, rotation);
+    const reading = await readImage(uri, recognizer, images);
+    if (countParameters(reading) <= bestCount) continue;
+
+    bestCount = countParameters(reading);
+    if (rotation !== 0) imageUri = await images.encodeForStorage(baseUri, rotation);
+    onProgress({ outcome: 'read', imageUri, reading });
+    if (bestCount >= SUFFICIENT_PARAMETER_COUNT) return;
+  }
+}
+
+function waitForAbort(signal) {
+  return new Promise((resolve) => signal?.addEventListener('abort', resolve, { once: true }));
+}
+
+/**
+ * Reads the soil card at `sourceUri`. Resolves `{ outcome, imageUri, reading }` and never rejects.
+ * `outcome` is 'read', 'unread' or 'undecodable'. The caller deletes `sourceUri` and `imageUri`,
+ * a temporary JPEG in the orientation that was read.
+ */
+export async function scanCard(sourceUri, { recognizer, imageProcessor, files }, signal) {
+  if (signal?.aborted) return ABORTED_SCAN;
+
+  const images = createScanImages({ imageProcessor, files });
+  let bestScan = { outcome: 'undecodable', imageUri: null, reading: EMPTY_READING };
+  const work = readRotations(sourceUri, recognizer, images, (scan) => {
+    bestScan = scan;
+  });
+  // After a timeout or a failed transform, the best result so far is the outcome.
+  await withTimeout(Promise.race([work, waitForAbort(signal)]), SCAN_TIMEOUT_MS).catch(ignoreError);
+
+  const finalScan = bestScan;
+  await images.close(finalScan.imageUri);
+  if (!signal?.aborted) return finalScan;
+
+  if (finalScan.imageUri) await files.deleteTemporaryFile(finalScan.imageUri);
+  return ABORTED_SCAN;
+}
