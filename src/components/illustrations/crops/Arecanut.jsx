@@ -5,37 +5,37 @@ import OutlinedPath from './parts/OutlinedPath.jsx';
 import { PALETTE } from './parts/palette.js';
 import Stroke from './parts/Stroke.jsx';
 
-const FROND = 'M0 0C-5 -6 -3 -13 2 -16C1 -10 3 -5 0 0Z';
-const FRONDS = placeShape(
-  FROND,
-  [-105, -68, -32, 0, 32, 68].map((angle) => [17, 17, angle, 0.95]),
-);
-const TRUNK_RINGS = repeatAlongCurves('M-1.7 0L1.7 0', ['M17 57L17 32'], { count: 6 });
+const TRUNK_RINGS = repeatAlongCurves('M-1.3 0L1.3 0', ['M19 57L19 31'], { count: 6 });
 const NUT_PLACEMENTS = [
-  [31, 34, 15],
-  [42, 30],
-  [53, 31, -25],
-  [37, 45, 8],
-  [49, 43, -12],
-  [44, 55],
+  [32, 35, 20],
+  [42.5, 33],
+  [53, 34, -25],
+  [35.5, 45, 12],
+  [46, 44],
+  [56, 44.5, -20],
+  [41, 55, 6],
+  [51, 54.5, -8],
 ];
-const NUTS = placeShape(createEllipse(5.4, 6.5), NUT_PLACEMENTS);
-const CAPS = placeShape('M-3.5 -5Q0 -9 3.5 -5Q0 -2.5 -3.5 -5Z', NUT_PLACEMENTS);
+const NUTS = placeShape(createEllipse(5.2, 6.2), NUT_PLACEMENTS);
+const CAPS = placeShape('M-3.2 -4.8Q0 -8.5 3.2 -4.8Q0 -2.5 -3.2 -4.8Z', NUT_PLACEMENTS);
 const HIGHLIGHTS = placeShape('M-2.6 -1L-2.4 2', NUT_PLACEMENTS);
 
-/** A slender, ringed areca palm beside a bunch of orange nuts. */
+/** A slender, ringed areca palm beside a tight bunch of orange nuts. */
 export default function Arecanut() {
   return (
     <G>
-      <Stroke d="M17 60V28" color={PALETTE.greyDark} width={4.4} />
+      <Stroke d="M19 61V27" color={PALETTE.greyDark} width={3.8} />
       <Stroke d={TRUNK_RINGS} color={PALETTE.greyLight} width={1} />
-      <Stroke
-        d="M18 27Q36 13 51 25M28 22L32 28M39 20L42 24L44 49M36 21L38 39M46 22L48 37"
-        color={PALETTE.stem}
-        width={1.8}
+      <Stroke d="M20 26Q38 19 51 29M29 23.5L34 30M37 23.5L42 28" color={PALETTE.stem} width={1.8} />
+      <Stroke d="M19 26V16" color={PALETTE.leafLight} width={4.6} />
+      <Path
+        d="M19 16C13 6 4 8 1 15Q9 12 19 16ZM19 16C25 6 35 8 38 15Q29 12 19 16ZM19 16Q14 7 19 1Q24 7 19 16Z"
+        fill={PALETTE.leaf}
       />
-      <Stroke d="M17 27V18" color={PALETTE.leafLight} width={5} />
-      <Path d={FRONDS} fill={PALETTE.leafDark} />
+      <Path
+        d="M19 16Q16 1 6 4Q13 8 19 16ZM19 16Q22 1 32 4Q25 8 19 16ZM19 15Q6 13 5 25Q11 18 19 17Q26 17 33 21Q30 13 19 15Z"
+        fill={PALETTE.leafDark}
+      />
       <OutlinedPath d={NUTS} fill={PALETTE.orange} outline={PALETTE.orangeDark} />
       <Path d={CAPS} fill={PALETTE.oliveDark} />
       <Stroke d={HIGHLIGHTS} color={PALETTE.yellow} width={1.5} />

@@ -10,13 +10,13 @@ const SPIKE_PLACEMENTS = [
   [38, 46, 17, 0.92],
 ];
 const SPIKES = placeShape(
-  'M0 0C-8 0 -6.5 -14 -6 -27Q-5.5 -42 0 -42Q5.5 -42 6 -27C6.5 -14 8 0 0 0Z',
+  'M0 0C-6.5 0 -5 -14 -4.8 -27Q-4.5 -40 0 -43Q4.5 -40 4.8 -27C5 -14 6.5 0 0 0Z',
   SPIKE_PLACEMENTS,
 );
 const SPIKE_GRAINS = [
-  repeatAlongCurves(DOT, ['M0 -3L0 -39'], { count: 11 }),
-  repeatAlongCurves(DOT, ['M-3.4 -4.8Q-4.2 -19 -3.1 -33.6', 'M3.4 -4.8Q4.2 -19 3.1 -33.6'], {
-    count: 9,
+  repeatAlongCurves(DOT, ['M0 -3L0 -39'], { count: 14 }),
+  repeatAlongCurves(DOT, ['M-2.6 -4.4Q-3.3 -19.6 -2.2 -34.8', 'M2.6 -4.4Q3.3 -19.6 2.2 -34.8'], {
+    count: 12,
   }),
 ].join('');
 const GRAINS = placeShape(SPIKE_GRAINS, SPIKE_PLACEMENTS);
@@ -28,7 +28,7 @@ export default function Bajra() {
       <GrassBlades transform="translate(31 62) scale(1.55 1.05)" />
       <Stroke d="M30 61L27 43M32 61L38 45" color={PALETTE.stem} width={2.8} />
       <Path d={SPIKES} fill={PALETTE.greyDark} />
-      <Stroke d={GRAINS} color={PALETTE.greyLight} width={2.5} />
+      <Stroke d={GRAINS} color={PALETTE.creamDark} width={1.9} />
     </G>
   );
 }

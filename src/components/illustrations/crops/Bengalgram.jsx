@@ -7,7 +7,7 @@ import SeedPile from './parts/SeedPile.jsx';
 import { createOppositePair, createSeedPile } from './parts/shapes.js';
 import Stroke from './parts/Stroke.jsx';
 
-const LEAF_STALKS = ['M7 24Q14 10 29 5', 'M22 19Q40 12 56 16'];
+const LEAF_STALKS = ['M7 24Q13 10 28 7', 'M22 19Q40 12 56 16'];
 const LEAF_STALK_PATH = LEAF_STALKS.join('');
 const LEAFLET_PAIR = createOppositePair('M0 0C-3 -2 -2.4 -6 0 -6.5C2.4 -6 3 -2 0 0Z', 58);
 const LEAFLETS = repeatAlongCurves(LEAFLET_PAIR, LEAF_STALKS, {
@@ -19,8 +19,8 @@ const POD_PLACEMENTS = [
   [11, 28, 182, 1.1],
   [26, 23, 165, 0.95],
 ];
-const PODS = placeShape('M0 0C-9 -1 -9 -15 1 -21C2 -17 7 -16 7 -8Q6 -1 0 0Z', POD_PLACEMENTS);
-const CALYXES = placeShape('M0 1L-5 -2L-5 -6L-2 -4L0 -8L2 -4L5 -6L5 -2Z', POD_PLACEMENTS);
+const PODS = placeShape('M0 0C-8 0 -8 -15 -2 -18L2 -21L2.5 -18C8 -15 8 0 0 0Z', POD_PLACEMENTS);
+const CALYXES = placeShape('M0 1L-4.5 -3L-1.5 -2.5L0 -5L1.5 -2.5L4.5 -3Z', POD_PLACEMENTS);
 const SEEDS = createSeedPile(
   'M0 -8Q1.5 -5.5 4 -4C8 0 6 6 0 5.5C-6 6 -8 0 -4 -4Q-1.5 -5.5 0 -8Z',
   'M0 -2Q1.2 1 0 4',

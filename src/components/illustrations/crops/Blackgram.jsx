@@ -1,36 +1,40 @@
 import { G } from 'react-native-svg';
 
-import { DOT, repeatAlongCurves } from './parts/geometry.js';
+import { placeShape, repeatAlongCurves } from './parts/geometry.js';
+import OutlinedPath from './parts/OutlinedPath.jsx';
 import { PALETTE } from './parts/palette.js';
 import SeedPile from './parts/SeedPile.jsx';
-import { createSeedPile } from './parts/shapes.js';
+import { createSeedPile, OBLONG_SEED } from './parts/shapes.js';
 import Stroke from './parts/Stroke.jsx';
 import TrifoliateLeaf from './parts/TrifoliateLeaf.jsx';
 
-const PODS = ['M20 29Q10 24 6 14', 'M22 27Q19 16 21 6', 'M24 28Q33 22 37 11'];
-const POD_PATH = PODS.join('');
-const HAIRS = repeatAlongCurves('M-4.8 -1.5L0 0L4.8 -1.5', PODS, { count: 6, start: 0.25 });
-const POD_SEEDS = repeatAlongCurves(DOT, PODS, { count: 4, start: 0.25, end: 0.95 });
-const SEEDS = createSeedPile(
-  'M0 -6.5C4 -6.5 5 -4 5 0C5 4 4 6.5 0 6.5C-4 6.5 -5 4 -5 0C-5 -4 -4 -6.5 0 -6.5Z',
-  'M-1.8 -2L-1.8 2',
+const POD_PLACEMENTS = [
+  [22, 8, 218, 0.88],
+  [23, 8, 194, 1.1],
+  [25, 8, 170, 0.88],
+];
+const PODS = placeShape(
+  'M0 0Q-3.6 -5 -3.6 -12L-3.4 -25Q-3 -30 2 -34Q1.5 -31 3.2 -26L3.2 -12Q3.2 -5 0 0Z',
+  POD_PLACEMENTS,
 );
+const SEED_ROW = repeatAlongCurves('M-0.2 -0.4L-0.2 0.4', ['M0 -10L0 -26'], { count: 4 });
+const POD_SEEDS = placeShape(SEED_ROW, POD_PLACEMENTS);
+const SEEDS = createSeedPile(OBLONG_SEED, 'M-1.8 -2L-1.8 2');
 
-/** Short, erect, hairy blackgram pods and black seeds with a white hilum. */
+/** Short, dark, beaked blackgram pods and black seeds with a white hilum. */
 export default function Blackgram() {
   return (
     <G>
-      <Stroke d="M22 28Q21 37 16 44" color={PALETTE.stem} width={2.4} />
-      <TrifoliateLeaf transform="translate(16 44) rotate(195) scale(0.92)" />
-      <Stroke d={HAIRS} color={PALETTE.tanDark} width={0.9} />
-      <Stroke d={POD_PATH} color={PALETTE.brownDark} width={6} />
-      <Stroke d={POD_SEEDS} color={PALETTE.greyDark} width={3.2} />
+      <OutlinedPath d={PODS} fill={PALETTE.greyDark} outline={PALETTE.brownDark} width={0.8} />
+      <Stroke d={POD_SEEDS} color={PALETTE.black} width={3.5} />
+      <Stroke d="M11 6Q33 5 44 17" color={PALETTE.stem} width={2.4} />
+      <TrifoliateLeaf transform="translate(44 17) rotate(100) scale(0.95)" fill={PALETTE.leaf} />
       <SeedPile
         paths={SEEDS}
         fill={PALETTE.black}
         outline={PALETTE.black}
         markColor={PALETTE.white}
-        transform="translate(46 48) scale(1.2)"
+        transform="translate(45 49) scale(1.2)"
       />
     </G>
   );

@@ -5,29 +5,33 @@ import OutlinedPath from './parts/OutlinedPath.jsx';
 import { PALETTE } from './parts/palette.js';
 import Stroke from './parts/Stroke.jsx';
 
-/** An open white cotton boll in its brown bracts. */
+/** An open, fluffy white cotton boll in its brown bracts. */
 export default function Cotton() {
   return (
     <G>
       <Stroke d="M32 46Q33 56 28 61" color={PALETTE.brown} width={3.2} />
       <Leaf transform="translate(31 57) rotate(85) scale(0.85)" />
-      <Path d="M32 32L9 11L26 16ZM32 32L55 11L38 16Z" fill={PALETTE.brown} />
+      <Path d="M30 34L9 8L26 16ZM34 34L55 8L38 16Z" fill={PALETTE.brown} />
       <OutlinedPath
-        d="M20 19C17 1 47 1 44 19C61 16 64 39 48 42C44 51 20 51 16 42C0 39 3 16 20 19Z"
+        d="M20 19A6 6 0 0 1 24 8A9.5 9.5 0 0 1 40 8A6 6 0 0 1 44 19A8 8 0 0 1 56 25A7.5 7.5 0 0 1 55 39Q52 48 32 48Q12 48 9 39A7.5 7.5 0 0 1 8 25A8 8 0 0 1 20 19Z"
         fill={PALETTE.white}
         outline={PALETTE.greyDark}
-        width={1.4}
+        width={1.2}
       />
       <Path
-        d="M8 34Q18 41 30 37H34Q46 41 56 34Q54 40 47.5 41C43 50 21 50 16.5 41Q10 40 8 34Z"
+        d="M10 38Q16 40 19 35Q26 38 32 31Q38 38 45 35Q48 40 54 38Q51 47 32 47Q13 47 10 38Z"
         fill={PALETTE.greyLight}
       />
-      <Stroke d="M20 19Q22 28 30 33M44 19Q42 28 34 33" color={PALETTE.grey} width={1.4} />
+      <Stroke
+        d="M20 19Q25 20 25 25Q30 27 31 33M44 19Q39 20 39 25Q34 27 33 33M29 13Q32 10 35 13M12 30Q12 26 16 26M52 30Q52 26 48 26"
+        color={PALETTE.grey}
+        width={1.2}
+      />
       <Path
-        d="M32 51Q16 53 7 41Q18 44 26 41Q29 36 32 27Q35 36 38 41Q46 44 57 41Q48 53 32 51Z"
+        d="M32 51Q18 55 6 45Q18 46 26 43Q30 39 32 31Q34 39 38 43Q46 46 58 45Q46 55 32 51Z"
         fill={PALETTE.brown}
       />
-      <Path d="M32 27Q35 36 38 41Q46 44 57 41Q48 53 32 51Z" fill={PALETTE.brownDark} />
+      <Path d="M32 31Q34 39 38 43Q46 46 58 45Q46 55 32 51Z" fill={PALETTE.brownDark} />
     </G>
   );
 }

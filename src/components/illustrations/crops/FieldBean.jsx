@@ -15,7 +15,7 @@ const SEEDS = createSeedPile(createEllipse(5.2, 6.8), 'M-1.2 -4.8Q-4.3 -2.5 -3.3
 export default function FieldBean() {
   return (
     <G>
-      <Stroke d="M22 3L27 8Q38 20 54 25" color={PALETTE.stem} width={2} />
+      <Stroke d="M22 3L27 8Q37 22 50 27" color={PALETTE.stem} width={2} />
       <OutlinedPath
         d="M27 8C8 10 2 32 9 46Q13 53 21 54L24 58L23 52C28 40 20 33 27 22Q31 14 27 8Z"
         fill={PALETTE.leafLight}
@@ -26,16 +26,16 @@ export default function FieldBean() {
       <PeaFlower
         transform="translate(41 11) rotate(15)"
         fill={PALETTE.white}
-        accent={PALETTE.stem}
+        accent={PALETTE.grey}
       />
       <PeaFlower
         transform="translate(54 22) rotate(40) scale(0.9)"
         fill={PALETTE.white}
-        accent={PALETTE.stem}
+        accent={PALETTE.grey}
       />
       <SeedPile
         paths={SEEDS}
-        fill={PALETTE.greenLight}
+        fill={PALETTE.greenPale}
         outline={PALETTE.leaf}
         markColor={PALETTE.white}
         markWidth={2}

@@ -7,14 +7,21 @@ import SeedPile from './parts/SeedPile.jsx';
 import { createSeedPile } from './parts/shapes.js';
 import Stroke from './parts/Stroke.jsx';
 
-const HEAD = 'M21 19C28 5 50 8 52 31';
-const BRISTLES = repeatAlongCurves('M-9.5 -3L0 0L9.5 -3', [HEAD], { count: 16 });
+const RACHIS = ['M21 18C29 6 50 10 52 34'];
+const BRISTLES = repeatAlongCurves('M-9.5 -5L0 0L8 -5', RACHIS, { count: 18, endScale: 0.75 });
 const GRAIN_ROW = placeShape(DOT, [
-  [-3.6, 0],
-  [0, -2],
-  [3.6, 0],
+  [-4.2, 0],
+  [-1.4, -1.8],
+  [1.4, 0],
+  [4.2, -1.8],
 ]);
-const GRAINS = repeatAlongCurves(GRAIN_ROW, [HEAD], { count: 12 });
+const GRAINS = [
+  placeShape(DOT, [
+    [19, 20.5],
+    [52.2, 38],
+  ]),
+  repeatAlongCurves(GRAIN_ROW, RACHIS, { count: 14, endScale: 0.6 }),
+].join('');
 const SEEDS = createSeedPile(createEllipse(5.4, 6.2), 'M-2.5 0Q-2.5 -2.5 -0.5 -3.3');
 
 /** The thick, bristly, arching head of foxtail millet, with yellow seeds. */
@@ -22,16 +29,16 @@ export default function FoxtailMillet() {
   return (
     <G>
       <GrassBlades transform="translate(17 62) scale(0.95 1.2)" />
-      <Stroke d="M17 61Q14 34 21 19" color={PALETTE.stem} width={2.6} />
-      <Stroke d={BRISTLES} color={PALETTE.goldDark} width={1} />
-      <Stroke d={HEAD} color={PALETTE.goldDark} width={12} />
-      <Stroke d={GRAINS} color={PALETTE.yellow} width={3.1} />
+      <Stroke d="M17 61Q13 34 19 21" color={PALETTE.stem} width={2.6} />
+      <Stroke d={BRISTLES} color={PALETTE.goldDark} width={0.8} />
+      <Stroke d={GRAINS} color={PALETTE.goldDark} width={6} />
+      <Stroke d={GRAINS} color={PALETTE.yellow} width={2.5} />
       <SeedPile
         paths={SEEDS}
         fill={PALETTE.yellow}
         outline={PALETTE.goldDark}
         markColor={PALETTE.white}
-        transform="translate(47 53) scale(0.85)"
+        transform="translate(46 53) scale(0.85)"
       />
     </G>
   );

@@ -26,11 +26,11 @@ export default function Garlic() {
       />
       <OutlinedPath
         d="M57 35C64 47 62 61 49 61Q42 61 40 57C46 50 55 49 57 35Z"
-        fill={PALETTE.pinkLight}
-        outline={PALETTE.magentaDark}
+        fill={PALETTE.cream}
+        outline={PALETTE.tanDark}
         width={1.2}
       />
-      <Stroke d="M57 46Q56 55 49 57" color={PALETTE.pink} width={1.2} />
+      <Stroke d="M57 46Q56 55 49 57" color={PALETTE.tan} width={1.2} />
     </G>
   );
 }

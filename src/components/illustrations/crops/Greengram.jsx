@@ -3,17 +3,14 @@ import { G } from 'react-native-svg';
 import { DOT, repeatAlongCurves } from './parts/geometry.js';
 import { PALETTE } from './parts/palette.js';
 import SeedPile from './parts/SeedPile.jsx';
-import { createSeedPile } from './parts/shapes.js';
+import { createSeedPile, OBLONG_SEED } from './parts/shapes.js';
 import Stroke from './parts/Stroke.jsx';
 import TrifoliateLeaf from './parts/TrifoliateLeaf.jsx';
 
 const PODS = ['M29 12Q12 12 5 28', 'M29 12Q14 23 11 44', 'M29 12Q23 30 23 52'];
 const POD_PATH = PODS.join('');
 const POD_SEEDS = repeatAlongCurves(DOT, PODS, { count: 7, start: 0.25, end: 0.97 });
-const SEEDS = createSeedPile(
-  'M0 -6.5C4 -6.5 5 -4 5 0C5 4 4 6.5 0 6.5C-4 6.5 -5 4 -5 0C-5 -4 -4 -6.5 0 -6.5Z',
-  'M-1.8 -2L-1.8 2',
-);
+const SEEDS = createSeedPile(OBLONG_SEED, 'M-1.8 -2L-1.8 2');
 
 /** A cluster of slender greengram pods above green seeds with a white hilum. */
 export default function Greengram() {

@@ -9,10 +9,10 @@ import Stroke from './parts/Stroke.jsx';
 import TrifoliateLeaf from './parts/TrifoliateLeaf.jsx';
 
 const POD_PLACEMENTS = [
-  [18, 7, 8, 1.1],
-  [27, 8, -14, 0.88],
+  [18, 6, 10, 1.15],
+  [28, 8, 2, 0.92],
 ];
-const PODS = placeShape('M0 0C-15 8 -14 32 5 41C-5 28 -5 13 0 0Z', POD_PLACEMENTS);
+const PODS = placeShape('M0 0C-16 8 -15 32 5 41C-3 28 -3 13 0 0Z', POD_PLACEMENTS);
 const SEED_ROW = repeatAlongCurves(createEllipse(1.7, 2.3), ['M-5 8Q-10 19 -4 30'], { count: 5 });
 const POD_SEEDS = placeShape(SEED_ROW, POD_PLACEMENTS);
 const SEEDS = createSeedPile(
@@ -39,7 +39,7 @@ export default function Horsegram() {
         outline={PALETTE.brownDark}
         markColor={PALETTE.rustLight}
         markWidth={1.3}
-        transform="translate(44 49) scale(1.2)"
+        transform="translate(46 49) scale(1.15)"
       />
     </G>
   );

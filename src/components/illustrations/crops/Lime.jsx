@@ -12,7 +12,7 @@ export default function Lime() {
   return (
     <G>
       <Leaf transform="translate(29 13) rotate(75) scale(1.15 1)" />
-      <Circle cx={25} cy={33} r={20} fill={PALETTE.yellow} />
+      <Circle cx={25} cy={33} r={20.5} fill={PALETTE.yellow} stroke={PALETTE.gold} />
       <Path d="M7 42A20 20 0 0 0 42 22C41 40 24 49 7 42Z" fill={PALETTE.yellowDark} />
       <Stroke d="M11 30Q12 23 18 20" color={PALETTE.cream} width={2.8} />
       <Stroke d="M27 14L29 9" color={PALETTE.leafDark} width={2.8} />

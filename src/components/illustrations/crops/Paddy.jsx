@@ -4,20 +4,32 @@ import { placeShape, repeatAlongCurves } from './parts/geometry.js';
 import { PALETTE } from './parts/palette.js';
 import Stroke from './parts/Stroke.jsx';
 
-const PANICLE = ['M27 17C35 1 53 8 51 36'];
-const GRAIN = 'M0 0C-3.4 -1 -3.4 -8 0 -10.5C3.4 -8 3.4 -1 0 0Z';
-const OUTER_GRAINS = repeatAlongCurves(placeShape(GRAIN, [[0, 0, -30]]), PANICLE, { count: 7 });
-const INNER_GRAINS = repeatAlongCurves(placeShape(GRAIN, [[0, 0, 42]]), PANICLE, { count: 7 });
+const UPPER_PANICLE = 'M24 15C34 -1 56 8 55 36';
+const LOWER_PANICLE = 'M25 32C32 24 41 31 41 46';
+const STALKS = `M18 61Q16 30 24 15${UPPER_PANICLE}M19 61Q19 40 25 32${LOWER_PANICLE}`;
+const GRAIN = 'M0 0C-2.8 -1.5 -2.8 -6 0 -8.8C2.8 -6 2.8 -1.5 0 0Z';
+const OUTER_GRAINS = repeatAlongPanicles(placeShape(GRAIN, [[-0.5, 2, -26]]));
+const INNER_GRAINS = repeatAlongPanicles(placeShape(GRAIN, [[0.5, 0, 48]]));
 
-/** A drooping panicle of golden paddy. */
+function repeatAlongPanicles(shape) {
+  return (
+    repeatAlongCurves(shape, [UPPER_PANICLE], { count: 8 }) +
+    repeatAlongCurves(shape, [LOWER_PANICLE], { count: 4, start: 0.15 })
+  );
+}
+
+/** Two drooping panicles of long, golden paddy grains. */
 export default function Paddy() {
   return (
     <G>
-      <Path d="M22 62C20 40 14 28 6 22C17 26 24 40 24 62Z" fill={PALETTE.leaf} />
-      <Path d="M24 62C26 48 31 41 38 38C32 46 28 52 27 62Z" fill={PALETTE.leafLight} />
-      <Stroke d="M23 61C22 42 22 27 27 17C35 1 53 8 51 36" color={PALETTE.olive} width={2} />
-      <Path d={OUTER_GRAINS} fill={PALETTE.gold} />
+      <Path d="M17 62C15 42 10 30 3 22C14 26 20 40 20 62Z" fill={PALETTE.leaf} />
+      <Path
+        d="M17 62Q9 30 12 6Q19 30 20 62ZM19 62Q22 50 32 47Q25 53 23 62Z"
+        fill={PALETTE.leafLight}
+      />
+      <Stroke d={STALKS} color={PALETTE.olive} width={1.8} />
       <Path d={INNER_GRAINS} fill={PALETTE.goldDark} />
+      <Path d={OUTER_GRAINS} fill={PALETTE.gold} />
     </G>
   );
 }

@@ -4,15 +4,15 @@ import { placeShape } from './parts/geometry.js';
 import { PALETTE } from './parts/palette.js';
 import Stroke from './parts/Stroke.jsx';
 
-const FLORET = 'M0 0C-4 -8 -3.5 -16 0 -22C3.5 -16 4 -8 0 0Z';
-const OUTER_FLORETS = placeShape(
-  FLORET,
-  [-72, -48, -24, 0, 24, 48, 72].map((angle) => [32, 25, angle]),
-);
-const INNER_FLORETS = placeShape(
-  FLORET,
-  [-60, -36, -12, 12, 36, 60].map((angle) => [32, 26, angle, 0.75]),
-);
+const FLORET = 'M0 0C-2 -8 -3 -19 0 -21C3 -19 2 -8 0 0Z';
+const OUTER_PLACEMENTS = [-75, -60, -45, -30, -15, 0, 15, 30, 45, 60, 75].map((angle) => [
+  32,
+  24,
+  angle,
+]);
+const INNER_PLACEMENTS = [-66, -44, -22, 0, 22, 44, 66].map((angle) => [32, 25, angle, 0.72]);
+const OUTER_FLORETS = placeShape(FLORET, OUTER_PLACEMENTS);
+const INNER_FLORETS = placeShape(FLORET, INNER_PLACEMENTS);
 const LEAF_PLACEMENTS = [
   [32, 58, -62],
   [32, 58, 62],

@@ -1,38 +1,47 @@
-import { Ellipse, G } from 'react-native-svg';
+import { Ellipse, G, Path } from 'react-native-svg';
 
-import { repeatAlongCurves } from './parts/geometry.js';
+import { placeShape } from './parts/geometry.js';
 import OutlinedPath from './parts/OutlinedPath.jsx';
 import { PALETTE } from './parts/palette.js';
 import SeedPile from './parts/SeedPile.jsx';
-import { createOppositePair, createSeedPile } from './parts/shapes.js';
+import { createSeedPile } from './parts/shapes.js';
 import Stroke from './parts/Stroke.jsx';
 
-const STALK = ['M18 56L18 22'];
-const TIERS = { count: 4, endScale: 0.8 };
-const CAPSULES = repeatAlongCurves(
-  createOppositePair(
-    'M0 0Q-3.5 -1 -3.5 -5L-3.5 -11Q-3.5 -14 0 -16Q3.5 -14 3.5 -11L3.5 -5Q3.5 -1 0 0Z',
-    42,
-  ),
-  STALK,
-  TIERS,
+const CAPSULE_PLACEMENTS = [
+  [16, 59, -32],
+  [18, 53, 32],
+  [16, 41, -32],
+  [18, 35, 32, 0.92],
+  [16, 24, -32, 0.88],
+];
+const CAPSULES = placeShape(
+  'M0 0Q-4 -1 -4 -5L-4 -13Q-4 -16 -2 -18.5L0 -15L2 -18.5Q4 -16 4 -13L4 -5Q4 -1 0 0Z',
+  CAPSULE_PLACEMENTS,
 );
-const GROOVES = repeatAlongCurves(createOppositePair('M0 -4L0 -14', 42), STALK, TIERS);
+const GROOVES = placeShape('M0 -3L0 -15', CAPSULE_PLACEMENTS);
 const SEEDS = createSeedPile('M0 -8C5 -2 7 6.5 0 6.5C-7 6.5 -5 -2 0 -8Z', 'M0 -2L0 3');
 
-/** A sesame stalk with upright capsules, a pink bell flower and teardrop seeds. */
+/** A sesame stalk with ripe, split-tipped capsules, a bell flower and teardrop seeds. */
 export default function Sesame() {
   return (
     <G>
-      <OutlinedPath d={CAPSULES} fill={PALETTE.greenLight} outline={PALETTE.leafDark} />
-      <Stroke d={GROOVES} color={PALETTE.leafDark} width={0.9} />
-      <Stroke d="M18 61V16Q18 5 28 7" color={PALETTE.leafDark} width={2.4} />
+      <OutlinedPath d={CAPSULES} fill={PALETTE.tan} outline={PALETTE.brown} />
+      <Stroke d={GROOVES} color={PALETTE.brown} width={1} />
+      <Stroke d="M17 61V18Q18 3 33 6" color={PALETTE.leaf} width={2.6} />
       <OutlinedPath
-        d="M27 6C36 3 42 9 50 8Q57 6 56 13Q62 17 56 22Q57 31 49 29Q41 33 41 25C38 17 30 16 27 6Z"
+        d="M33 5C42 2 46 10 53 10Q60 9 58 15Q62 20 56 23Q56 31 49 29Q42 31 43 24C41 17 31 15 33 5Z"
         fill={PALETTE.pinkLight}
         outline={PALETTE.magenta}
       />
-      <Ellipse cx={50} cy={19} rx={3.6} ry={6} fill={PALETTE.pink} transform="rotate(25 50 19)" />
+      <Ellipse
+        cx={51.5}
+        cy={19.5}
+        rx={3.2}
+        ry={5.6}
+        fill={PALETTE.magenta}
+        transform="rotate(35 51.5 19.5)"
+      />
+      <Path d="M31 4L39 3L36 6L39 10L35 9L33 13Z" fill={PALETTE.leaf} />
       <SeedPile
         paths={SEEDS}
         fill={PALETTE.cream}

@@ -4,6 +4,7 @@
  * A `shape` is path data of absolute M, L, Q, C and Z commands that points up from the origin.
  * A `placement` is `[x, y, angle = 0, scale = 1]`, with `angle` in degrees clockwise.
  * A `curve` is path data of one Bézier segment: M, then one absolute L, Q or C command.
+ * In a shape or a curve, exactly one space separates the x and y of a point.
  */
 
 const COORDINATE_PAIR_PATTERN = /(-?[\d.]+) (-?[\d.]+)/g;
