@@ -40,7 +40,7 @@ export function scoreCard(expected, reading, recognizedText) {
     const expectedField = isExtra ? expected.extras?.[id] : expected[id];
     if (expectedField === undefined) continue;
 
-    const actualField = (isExtra ? reading?.extras[id] : reading?.fields[id]) ?? null;
+    const actualField = isExtra ? reading.extras[id] : reading.fields[id];
     scores.push({
       id,
       expected: expectedField,
