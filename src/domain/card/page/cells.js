@@ -1,0 +1,53 @@
+import { getMedian, sortBy } from '../collections.js';
+import { normalizeText, tokenizeText } from '../tokens/tokenize.js';
+import { getBounds } from './geometry.js';
+
+/** Returns the x of character `index` in the text of `words`, joined by single spaces. */
+function getCharacterX(words, index) {
+  let wordIndex = 0;
+  let offset = index;
+  while (offset > words[wordIndex].text.length) {
+    offset -= words[wordIndex].text.length + 1;
+    wordIndex += 1;
+  }
+  const { text, left, right } = words[wordIndex];
+  return left + ((right - left) * offset) / Math.max(1, text.length);
+}
+
+function tokenizePhrase(phrase) {
+  const words = phrase.map((word) => ({ ...word, text: normalizeText(word.text) }));
+  const text = words.map((word) => word.text).join(' ');
+  return { words, text, tokens: tokenizeText(text) };
+}
+
+/** Small print can outnumber the words of the table, so the labels set the scale. */
+function measureLabelHeight(phrases) {
+  const labelPhrases = phrases.filter(({ tokens }) => tokens.some(({ type }) => type === 'label'));
+  return getMedian(labelPhrases.flatMap(({ words }) => words.map((word) => word.height))) ?? 1;
+}
+
+function createCell({ words, text, tokens }, textHeight) {
+  const { left, right } = getBounds(words);
+  const y = getMedian(words.map((word) => word.y)) / textHeight;
+  const cell = { text, left: left / textHeight, right: right / textHeight, y };
+  cell.tokens = tokens.map((token, index) => ({
+    cell,
+    index,
+    left: getCharacterX(words, token.start) / textHeight,
+    right: getCharacterX(words, token.start + token.text.length) / textHeight,
+    y,
+    ...token,
+  }));
+  return cell;
+}
+
+/**
+ * Returns a cell `{ text, tokens, left, right, y }` for each phrase, top first. A token is a box
+ * too, and has its `cell` and its `index` there. From here on, distances are in label heights.
+ */
+export function createCells(phrases) {
+  const tokenizedPhrases = phrases.map(tokenizePhrase).filter(({ tokens }) => tokens.length > 0);
+  const textHeight = measureLabelHeight(tokenizedPhrases);
+  const cells = tokenizedPhrases.map((phrase) => createCell(phrase, textHeight));
+  return sortBy(cells, (cell) => cell.y);
+}

@@ -1,0 +1,78 @@
+import { findHeaders } from './headers.js';
+import { findLabels } from './labels.js';
+import { buildRows, groupLabelColumns } from './rows.js';
+import { findPageTopic, findTableTopic, hasSoilEvidence } from './soilEvidence.js';
+import { readStackedValues } from './stackedValues.js';
+import { addUnits } from './units.js';
+import { readValueColumn } from './valueColumn.js';
+
+/** One number under one label can be chance. */
+const MIN_STACKED_VALUE_COUNT = 2;
+/** This many different parameters on a page confirm a bare symbol or a misspelled name. */
+const MIN_CONFIRMING_PARAMETER_COUNT = 3;
+/** Exceeds the number of values that any table has. */
+const SOIL_EVIDENCE_RANK = 100;
+
+const hasValue = (entry) => entry.quantity !== null;
+const hasRating = (entry) => entry.tokens.some((token) => token.type === 'rating');
+const countValues = (entries) => entries.filter(hasValue).length;
+
+/** Reads each label's value from its right or from below, whichever serves more of its table. */
+function readTables(page) {
+  const rowTables = groupLabelColumns(page.labels)
+    .map((labelColumn) => buildRows(labelColumn, page))
+    .map((rows) => readValueColumn(rows, findHeaders(rows, page.cells)));
+  const rowLabels = new Set(
+    rowTables
+      .flat()
+      .filter(hasValue)
+      .map(({ label }) => label),
+  );
+  const stackedTables = readStackedValues(page).filter(
+    (entries) => countValues(entries) > entries.filter(({ label }) => rowLabels.has(label)).length,
+  );
+  if (countValues(stackedTables.flat()) < MIN_STACKED_VALUE_COUNT) return rowTables;
+
+  const stackedLabels = new Set(stackedTables.flat().map(({ label }) => label));
+  const otherTables = rowTables.map((entries) =>
+    entries.filter(({ label }) => !stackedLabels.has(label)),
+  );
+  return [...stackedTables, ...otherTables];
+}
+
+function rankTable(entries) {
+  const valueCount = countValues(entries);
+  return valueCount > 0 && hasSoilEvidence(entries) ? SOIL_EVIDENCE_RANK + valueCount : valueCount;
+}
+
+/**
+ * Returns an entry for each parameter label in a table of soil test results:
+ *
+ * - `label`, the `tokens` of its row, its value `quantity` or null, and its `unit` or null
+ * - `doubts`: the uncertainty reasons that the layout gives
+ * - `peers`: the other entries of the table that have a value
+ * - `rank`: higher for a table that is more likely to be the page's result table
+ */
+export function findEntries(cells) {
+  const tables = readTables({ cells, labels: findLabels(cells) })
+    .filter((entries) => entries.some(hasValue) || entries.some(hasRating))
+    .map((entries) => addUnits(entries, cells));
+  const pageTopic = findPageTopic(tables, cells);
+  const parameterIds = new Set(tables.flat().map(({ label }) => label.parameterId));
+  const hasManyParameters = parameterIds.size >= MIN_CONFIRMING_PARAMETER_COUNT;
+
+  return tables.flatMap((entries) => {
+    const topic = findTableTopic(entries, cells) ?? pageTopic;
+    const isSoilTest = topic === 'soil';
+    if (topic === 'advice' || (!isSoilTest && entries.every(({ label }) => label.isWeak)))
+      return [];
+
+    const rank = rankTable(entries);
+    return entries.map((entry) => {
+      const isConfirmed = isSoilTest && (hasManyParameters || !entry.label.isWeak);
+      const doubts = isConfirmed ? entry.doubts : [...entry.doubts, 'weakLabel'];
+      const peers = entries.filter((other) => other !== entry && hasValue(other));
+      return { ...entry, doubts, peers, rank };
+    });
+  });
+}

@@ -1,0 +1,125 @@
+import { findMinBy, getLast, isMajority } from '../collections.js';
+import { isAbnormalClass, isPrintedClass } from '../printedClasses.js';
+import { findColumns, isPartOfText } from './columns.js';
+import { MAX_HEADER_GAP } from './headers.js';
+import { getRowOffset } from './rows.js';
+
+const MAX_ALIGNED_OFFSET = 0.55;
+/** Fewer numbers than this can stand below one another by chance. */
+const MIN_COLUMN_LENGTH = 3;
+
+const EXCLUDED_ROLES = ['reference', 'advice', 'method'];
+
+const isNumber = ({ quantity }) => quantity.range === null;
+const isDirect = (candidate) => candidate.isDirect;
+const isDirectNumber = (candidate) => isDirect(candidate) && isNumber(candidate);
+
+function isExcluded({ header }) {
+  return header !== null && EXCLUDED_ROLES.includes(header.role) && header.gap <= MAX_HEADER_GAP;
+}
+
+function isUnderValueHeader({ header, candidates }) {
+  return (
+    header.role === 'value' && (header.gap <= MAX_HEADER_GAP || isMajority(candidates, isDirect))
+  );
+}
+
+function coversRows({ candidates }, rows) {
+  return candidates.length >= rows.length / 2;
+}
+
+/** Matches `N 250` and `N : 250`, which need no column. */
+function isInline({ row, quantity, leadingTokens }) {
+  return quantity.cell === row.label.cell || getLast(leadingTokens)?.type === 'separator';
+}
+
+/** Returns whether an unheaded range is a test result, and not a normal range or a legend. */
+function isResultRange({ row, quantity, leadingTokens }) {
+  const { parameterId, style } = row.label;
+  const nextToken = row.tokens[row.tokens.indexOf(quantity) + 1];
+  if (nextToken?.range || leadingTokens.some(({ type }) => type !== 'separator')) return false;
+  if (isAbnormalClass(parameterId, quantity.range)) return true;
+
+  // Only the Kannada LRI card is known to print a medium class as a result without rating it.
+  const isRated = row.tokens.some(({ type }) => type === 'rating');
+  const isKannadaCard = style === 'kannada' || style === 'bracketed';
+  return isPrintedClass(parameterId, quantity.range) && (isKannadaCard || isRated);
+}
+
+function findUnheadedColumn(columns, rows) {
+  const fullColumns = columns.filter((column) => coversRows(column, rows));
+  const isFreeNumber = (candidate) => isNumber(candidate) && !isPartOfText(candidate.quantity);
+  return (
+    fullColumns.find(
+      ({ candidates }) => isMajority(candidates, isDirectNumber) || candidates.some(isResultRange),
+    ) ??
+    fullColumns.find(
+      ({ candidates }) => candidates.filter(isFreeNumber).length >= MIN_COLUMN_LENGTH,
+    )
+  );
+}
+
+/** Returns the values that follow their labels directly, whether or not they line up. */
+function findAdjacentValues(columns) {
+  const candidates = columns
+    .flatMap((column) => {
+      const isLeadingColumn = column.candidates.every(({ isFirst }) => isFirst);
+      return column.candidates.filter((candidate) => isLeadingColumn || isInline(candidate));
+    })
+    .filter((candidate) => candidate.isFirst && candidate.isDirect);
+  return candidates.some(isResultRange) ? candidates : candidates.filter(isNumber);
+}
+
+/** Returns whether another column of numbers, such as a second sample, could hold the values. */
+function hasRivalColumn(column, columns, rows) {
+  const rivals = columns.filter((other) => other !== column && coversRows(other, rows));
+  return rivals.some(({ candidates }) =>
+    isMajority(candidates, (candidate) => isDirectNumber(candidate) && !candidate.isFirst),
+  );
+}
+
+function createEntry(row, candidate, doubts) {
+  if (!candidate) return { ...row, quantity: null, doubts: [] };
+  const { quantity } = candidate;
+  const isAligned = getRowOffset(row.label, quantity) <= MAX_ALIGNED_OFFSET;
+  return { ...row, quantity, doubts: isAligned ? doubts : [...doubts, 'misalignedValue'] };
+}
+
+const findInRow = (candidates, row) => candidates.find((candidate) => candidate.row === row);
+
+function readHeadedTable(rows, columns) {
+  const headedColumns = columns.filter(isUnderValueHeader);
+  const column =
+    headedColumns.find((headed) => coversRows(headed, rows)) ??
+    findMinBy(headedColumns, ({ header }) => header.gap);
+  const values = column?.candidates ?? [];
+  const hasRival = isMajority(values, isNumber) && hasRivalColumn(column, columns, rows);
+  const doubts = hasRival ? ['multipleValues'] : [];
+  return rows.map((row) => createEntry(row, findInRow(values, row), doubts));
+}
+
+function readUnheadedTable(rows, columns) {
+  const column = findUnheadedColumn(columns, rows);
+  const columnValues = column?.candidates ?? [];
+  const adjacentValues = findAdjacentValues(columns);
+  const isRegular = columnValues.length >= MIN_COLUMN_LENGTH;
+  const doubts = hasRivalColumn(column, columns, rows) ? ['multipleValues'] : [];
+
+  return rows.map((row) => {
+    const adjacent = findInRow(adjacentValues, row);
+    if (adjacent && isInline(adjacent)) return createEntry(row, adjacent, doubts);
+
+    const inColumn = findInRow(columnValues, row);
+    const isCertain = inColumn ? isMajority(columnValues, isDirect) : !isRegular;
+    const rowDoubts = isCertain ? doubts : [...doubts, 'misalignedValue'];
+    return createEntry(row, inColumn ?? adjacent, rowDoubts);
+  });
+}
+
+/** Returns an entry `{ label, tokens, quantity, doubts }` per row. `quantity` is null if blank. */
+export function readValueColumn(rows, headers) {
+  const columns = findColumns(rows, headers).filter((column) => !isExcluded(column));
+  // Alone on its line, `Results` may be the title of the table.
+  const hasValueHeader = headers.length > 1 && headers.some(({ role }) => role === 'value');
+  return hasValueHeader ? readHeadedTable(rows, columns) : readUnheadedTable(rows, columns);
+}
