@@ -9,3 +9,9 @@ export function getFertilizer(fertilizerId) {
   if (!fertilizer) throw new RangeError(`Unknown fertilizerId: ${fertilizerId}`);
   return fertilizer;
 }
+
+/** The soil parameter that each micronutrient product corrects. */
+export const PARAMETER_ID_BY_EXTRA = { zinc_sulphate: 'zn', borax: 'b', ferrous_sulphate: 'fe' };
+
+/** The phosphorus sources that also supply sulphur. */
+export const SULPHUR_SOURCE_IDS = ['ssp', 'npk_20_20_0_13'];

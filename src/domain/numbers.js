@@ -11,13 +11,24 @@ export function convertKannadaDigits(text) {
   return text.replace(KANNADA_DIGIT, (digit) => String(digit.charCodeAt(0) - KANNADA_ZERO_CODE));
 }
 
+/** Returns `text` with ASCII digits, a decimal point and no grouping, or null for a non-number. */
+function normalizeNumberText(text) {
+  const digits = convertKannadaDigits(text).trim();
+  if (PLAIN_NUMBER.test(digits)) return digits;
+  if (GROUPED_NUMBER.test(digits)) return digits.replace(/,/g, '');
+  if (DECIMAL_COMMA_NUMBER.test(digits)) return digits.replace(',', '.');
+  return null;
+}
+
 /** Returns the non-negative number that the whole of `text` spells, or null. */
 export function parseNumber(text) {
-  const digits = convertKannadaDigits(text).trim();
-  if (PLAIN_NUMBER.test(digits)) return Number(digits);
-  if (GROUPED_NUMBER.test(digits)) return Number(digits.replace(/,/g, ''));
-  if (DECIMAL_COMMA_NUMBER.test(digits)) return Number(digits.replace(',', '.'));
-  return null;
+  const normalizedText = normalizeNumberText(text);
+  return normalizedText === null ? null : Number(normalizedText);
+}
+
+/** Returns the number of decimals as typed: `2.10` has two. */
+export function countDecimals(text) {
+  return normalizeNumberText(text)?.split('.')[1]?.length ?? 0;
 }
 
 export function roundToDecimals(value, decimalCount) {
