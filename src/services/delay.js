@@ -1,0 +1,3 @@
+export function delay(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
