@@ -7,10 +7,10 @@ export const PHRASE_CLIPS = {
   unit_gunta: 'ಗುಂಟೆ',
   unit_plant: 'ಗಿಡ',
 
-  what_to_buy: 'ಕೊಳ್ಳಬೇಕಾದ ಗೊಬ್ಬರ.',
-  what_to_buy_per_year: 'ಒಂದು ವರ್ಷಕ್ಕೆ ಕೊಳ್ಳಬೇಕಾದ ಗೊಬ್ಬರ.',
+  what_to_buy: 'ಖರೀದಿಸಬೇಕಾದ ಗೊಬ್ಬರ.',
+  what_to_buy_per_year: 'ಒಂದು ವರ್ಷಕ್ಕೆ ಖರೀದಿಸಬೇಕಾದ ಗೊಬ್ಬರ.',
   not_needed: 'ಬೇಕಾಗಿಲ್ಲ.',
-  buy_loose: 'ಬಿಡಿಯಾಗಿ ಕೊಂಡರೆ ಸಾಕು',
+  buy_loose: 'ಬಿಡಿಯಾಗಿ ಖರೀದಿಸಿದರೆ ಸಾಕು',
   per_plant: 'ಪ್ರತಿ ಗಿಡಕ್ಕೆ',
 
   when_to_apply: 'ಗೊಬ್ಬರ ಹಾಕುವ ಸಮಯ.',
