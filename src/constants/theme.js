@@ -17,8 +17,7 @@ export const colors = {
   textOnDark: '#FFFFFF',
   danger: '#B91C1C',
   cameraBackground: '#1C1917',
-  cameraControl: '#44403C',
-  backdrop: 'rgba(17, 24, 39, 0.6)',
+  backdrop: 'rgba(17, 24, 39, 0.7)',
   transparent: 'transparent',
 };
 
@@ -32,6 +31,9 @@ export const tones = {
   advice: { text: '#1E3A8A', fill: '#EFF6FF' },
   success: { text: '#14532D', fill: '#F0FDF4' },
   selected: { text: '#FFFFFF', fill: '#166534', border: '#166534' },
+  neutral: { text: '#374151', fill: '#F1F5F9' },
+  dark: { text: '#FFFFFF', fill: '#44403C' },
+  accent: { text: '#012B13', fill: '#C8D94D' },
   green: { text: '#14532D', fill: '#DCFCE7' },
   blue: { text: '#1E3A8A', fill: '#DBEAFE' },
   brown: { text: '#7C2D12', fill: '#FEF3C7' },
@@ -45,6 +47,12 @@ export const fontSizes = { caption: 14, small: 16, body: 18, title: 22, figure: 
 /** Kannada conjuncts are clipped below this multiple of the font size. */
 export const LINE_HEIGHT_RATIO = 1.5;
 
+/** Anek sits above the centre of its line by this multiple of the font size. */
+export const BASELINE_OFFSET_RATIO = 0.12;
+
+/** The largest system font scale that is applied. Body text is then 27 dp. */
+export const MAX_FONT_SCALE = 1.5;
+
 export const radii = { input: 12, button: 14, card: 18, hero: 22, pill: 999 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -53,11 +61,18 @@ export const borders = { thin: 1, thick: 2 };
 
 export const iconSizes = { small: 18, medium: 24, large: 32, hero: 56 };
 
-export const pictureSizes = { small: 32, medium: 52, large: 72, hero: 168 };
+export const pictureSizes = {
+  badge: 26,
+  small: 32,
+  medium: 52,
+  large: 72,
+  feature: 112,
+  hero: 168,
+};
 
 export const touchSizes = { minimum: 48, primary: 56, shutter: 80 };
 
-export const opacities = { pressed: 0.7, disabled: 0.45 };
+export const opacities = { pressed: 0.7, disabled: 0.45, dimmed: 0.3 };
 
 export const shadows = {
   card: '0 1px 5px rgba(17, 24, 39, 0.07)',
