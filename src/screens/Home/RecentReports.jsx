@@ -1,0 +1,25 @@
+import AppText from '../../components/AppText.jsx';
+import Caption from '../../components/Caption.jsx';
+import ReportCard from '../../components/report/ReportCard.jsx';
+import { useReports } from '../../context/ReportsContext.jsx';
+import { useTranslation } from '../../context/SettingsContext.jsx';
+
+const RECENT_REPORT_COUNT = 3;
+
+export default function RecentReports() {
+  const { t } = useTranslation();
+  const { status, reports } = useReports();
+
+  if (reports.length === 0)
+    return status === 'ready' && <Caption centered>{t('home.hint')}</Caption>;
+  return (
+    <>
+      <AppText bold role="heading">
+        {t('home.recent')}
+      </AppText>
+      {reports.slice(0, RECENT_REPORT_COUNT).map((report) => (
+        <ReportCard key={report.id} report={report} />
+      ))}
+    </>
+  );
+}

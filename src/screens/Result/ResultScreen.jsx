@@ -1,0 +1,77 @@
+import { useCallback, useMemo } from 'react';
+import Button from '../../components/Button.jsx';
+import RecommendationView from '../../components/dose/RecommendationView.jsx';
+import Screen from '../../components/frame/Screen.jsx';
+import ScrollContent from '../../components/frame/ScrollContent.jsx';
+import Notice from '../../components/Notice.jsx';
+import { useSlipSharing } from '../../components/report/useSlipSharing.jsx';
+import { useDraft, useDraftActions } from '../../context/DraftContext.jsx';
+import { useTranslation } from '../../context/SettingsContext.jsx';
+import { buildReport } from '../../domain/draft/buildReport.js';
+import { hasUnsavedChanges } from '../../domain/draft/draft.js';
+import SavedActions from './SavedActions.jsx';
+import { useSaveReport } from './useSaveReport.js';
+
+export default function ResultScreen({ navigation }) {
+  const { t } = useTranslation();
+  const draft = useDraft();
+  const { updateDraft } = useDraftActions();
+  const { savedReport, recommendationId } = draft;
+  const isSaved = draft.hasBeenSaved && !hasUnsavedChanges(draft);
+
+  const report = useMemo(() => buildReport(draft, t('field.defaultPlotName')), [draft, t]);
+  const recommendation = report.recommendations.find(({ id }) => id === recommendationId);
+  const otherChangedRecommendations = report.recommendations.filter(
+    (other) => other !== recommendation && !savedReport.recommendations.includes(other),
+  );
+
+  const [saveReport, isSaving] = useSaveReport(draft, report);
+  const { shareSlip, isSharing, hiddenSlip } = useSlipSharing(savedReport, recommendation);
+  const selectSource = useCallback(
+    (phosphorusSourceId) => updateDraft({ phosphorusSourceId }),
+    [updateDraft],
+  );
+
+  const footer = isSaved ? (
+    <SavedActions isSharing={isSharing} onShare={shareSlip} />
+  ) : (
+    <Button
+      icon="bookmark"
+      label={t(savedReport ? 'result.saveChanges' : 'result.save')}
+      isBusy={isSaving}
+      onPress={saveReport}
+    />
+  );
+
+  return (
+    <>
+      {hiddenSlip}
+      <Screen
+        title={t('result.title')}
+        step={3}
+        promptClipIds={[isSaved ? 'prompt_saved' : 'prompt_result']}
+        footer={footer}
+      >
+        <ScrollContent>
+          {otherChangedRecommendations.length > 0 && (
+            <Notice icon="refresh" text={t('result.othersChanged')} />
+          )}
+          <RecommendationView
+            soilTest={report}
+            recommendation={recommendation}
+            onSelectSource={selectSource}
+          />
+          <Button
+            variant="secondary"
+            icon="create-outline"
+            label={t('result.change')}
+            onPress={() => navigation.popTo('CropArea', {}, { merge: true })}
+          />
+          {otherChangedRecommendations.map((other) => (
+            <RecommendationView key={other.id} soilTest={report} recommendation={other} />
+          ))}
+        </ScrollContent>
+      </Screen>
+    </>
+  );
+}
