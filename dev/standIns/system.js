@@ -1,0 +1,7 @@
+import appConfig from '../../app.json';
+
+export const system = {
+  appVersion: appConfig.expo.version,
+  hideSplash() {},
+  openSettings: async () => alert('Allow the camera in this site’s settings, in the address bar.'),
+};
