@@ -16,7 +16,8 @@ export default function Chip({
   style,
 }) {
   const color = isSelected ? tone.text : colors.textSecondary;
-  const selectedStyle = { backgroundColor: tone.fill, borderColor: tone.border ?? tone.text };
+  const borderColor = tone.border ?? tone.text;
+  const selectedStyle = [styles.selected, { backgroundColor: tone.fill, borderColor }];
   return (
     <Touchable
       role={role}
@@ -26,7 +27,7 @@ export default function Chip({
       style={[styles.chip, isSelected && selectedStyle, style]}
     >
       {icon && <Icon name={icon} size="small" color={color} />}
-      <AppText centered size="small" bold={isSelected} color={color} style={styles.label}>
+      <AppText centered size="small" bold color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -41,9 +42,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.xs,
     borderRadius: radii.input,
-    borderWidth: borders.thick,
-    borderColor: colors.outline,
+    borderWidth: borders.thin,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  selected: { borderWidth: borders.thick, padding: spacing.xs - borders.thin },
   label: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ const ICONS = { success: 'checkmark-circle', error: 'alert-circle' };
 
 /** Appears under the header, where neither the keyboard nor a footer button is in the way. */
 export default function Toast({ kind, message }) {
-  const top = useSafeAreaInsets().top + touchSizes.primary + spacing.md;
+  const top = useSafeAreaInsets().top + touchSizes.primary + spacing.xs;
   const tone = tones[kind];
   return (
     <Animated.View
@@ -23,8 +23,8 @@ export default function Toast({ kind, message }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.button,
     borderWidth: borders.thick,

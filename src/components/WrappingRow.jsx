@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
 
 /** Shares a row among its children, and moves those whose text does not fit to the next line. */
-export default function WrappingRow({ children, ...viewProps }) {
+export default function WrappingRow({ minCellWidth, children, ...viewProps }) {
   return (
     <View style={styles.row} {...viewProps}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, { minWidth: minCellWidth }]}>{child}</View>,
+      )}
     </View>
   );
 }

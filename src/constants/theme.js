@@ -29,7 +29,7 @@ export const tones = {
   uncertain: { text: '#7C2D12', fill: '#FFFBEB', border: '#B45309' },
   error: { text: '#7F1D1D', fill: '#FEF2F2', border: '#B91C1C' },
   advice: { text: '#1E3A8A', fill: '#EFF6FF' },
-  success: { text: '#14532D', fill: '#F0FDF4' },
+  success: { text: '#14532D', fill: '#DCFCE7' },
   selected: { text: '#FFFFFF', fill: '#166534', border: '#166534' },
   neutral: { text: '#374151', fill: '#F1F5F9' },
   dark: { text: '#FFFFFF', fill: '#44403C' },

@@ -3,6 +3,7 @@ import { splitIntoAcres } from '../domain/dose/area.js';
 import { formatNumber } from './formatNumber.js';
 
 const BRACKETED_SUFFIX = / \(.*\)$/;
+const NO_BREAK_SPACE = '\u00A0';
 const FIELD_SUFFIXES = { kn: 'Kn', en: 'En' };
 
 /** Returns the functions that turn dates, figures and table rows into text in `language`. */
@@ -49,7 +50,7 @@ export function createFormatters(language, t) {
   }
 
   function formatFigure({ numberText, unit }) {
-    return `${formatNumber(numberText)} ${t(`unit.${unit}`)}`;
+    return `${formatNumber(numberText)}${NO_BREAK_SPACE}${t(`unit.${unit}`)}`;
   }
 
   return {

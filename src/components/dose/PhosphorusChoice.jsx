@@ -20,17 +20,15 @@ import OptionRow from '../OptionRow.jsx';
 import Sheet from '../Sheet.jsx';
 
 function SourceOption({ soilTest, selection, sourceId, onPress }) {
-  const { t, formatFigure, getRowText, getShortName } = useTranslation();
+  const { t, formatFigure, getShortName } = useTranslation();
   const purchases = getPurchases(
     calculateRecommendation(soilTest, { ...selection, phosphorusSourceId: sourceId }),
   );
-  const lines = [sourceId, 'urea', 'mop'].map((fertilizerId) => {
+  const [title, ...additions] = [sourceId, 'urea', 'mop'].map((fertilizerId) => {
     const { quantityKg } = purchases.find((purchase) => purchase.fertilizerId === fertilizerId);
     const quantity =
       quantityKg === 0 ? t('dose.notNeeded') : formatFigure(getWeightFigure(quantityKg));
-    return fertilizerId === sourceId
-      ? quantity
-      : `${getShortName(getFertilizer(fertilizerId))}: ${quantity}`;
+    return `${getShortName(getFertilizer(fertilizerId))}: ${quantity}`;
   });
   const suppliesSulphur =
     soilTest.extraStatuses.s === 'deficient' && SULPHUR_SOURCE_IDS.includes(sourceId);
@@ -39,8 +37,8 @@ function SourceOption({ soilTest, selection, sourceId, onPress }) {
     <OptionRow
       isSelected={sourceId === selection.phosphorusSourceId}
       leading={<FertilizerBag fertilizerId={sourceId} />}
-      title={getRowText(getFertilizer(sourceId), 'name')}
-      subtitle={lines.join('\n')}
+      title={title}
+      subtitle={additions.join('\n')}
       note={suppliesSulphur && t('phosphorus.suppliesSulphur')}
       onPress={onPress}
     />

@@ -6,6 +6,7 @@ import { getFertilizer } from '../../data/fertilizers.js';
 import { getPurchases } from '../../domain/dose/purchases.js';
 import { getGramFigure, getWeightFigure } from '../../domain/dose/quantity.js';
 import { getPurchaseRowId } from '../../domain/speech/readouts.js';
+import { formatNumber } from '../../i18n/formatNumber.js';
 import Caption from '../Caption.jsx';
 import Card from '../Card.jsx';
 import DashedRule from '../DashedRule.jsx';
@@ -16,11 +17,17 @@ function PurchaseFigures({ purchase }) {
   const { t, formatFigure, getRowText } = useTranslation();
   const { fertilizerId, quantityKg, perPlantG, bags, bagKg, isLoose } = purchase;
   const name = getRowText(getFertilizer(fertilizerId), 'name');
+  const { numberText, unit } = getWeightFigure(quantityKg);
 
   if (quantityKg === 0) return <ValueRow label={name} value={t('dose.notNeeded')} />;
   return (
     <>
-      <ValueRow isProminent label={name} value={formatFigure(getWeightFigure(quantityKg))} />
+      <ValueRow
+        isProminent
+        label={name}
+        value={formatNumber(numberText)}
+        unit={t(`unit.${unit}`)}
+      />
       {bags > 0 && (
         <Caption>{t(isLoose ? 'dose.loose' : 'dose.bags', { count: bags, bagKg })}</Caption>
       )}

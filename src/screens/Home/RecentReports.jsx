@@ -1,8 +1,8 @@
 import AppText from '../../components/AppText.jsx';
-import Caption from '../../components/Caption.jsx';
 import ReportCard from '../../components/report/ReportCard.jsx';
 import { useReports } from '../../context/ReportsContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
+import StartHint from './StartHint.jsx';
 
 const RECENT_REPORT_COUNT = 3;
 
@@ -10,8 +10,7 @@ export default function RecentReports() {
   const { t } = useTranslation();
   const { status, reports } = useReports();
 
-  if (reports.length === 0)
-    return status === 'ready' && <Caption centered>{t('home.hint')}</Caption>;
+  if (reports.length === 0) return status === 'ready' && <StartHint />;
   return (
     <>
       <AppText bold role="heading">

@@ -27,7 +27,7 @@ export default function ReportActions({ report, recommendation }) {
 
   return (
     <>
-      <WrappingRow>
+      <WrappingRow minCellWidth="48%">
         <Button
           isCompact
           variant="secondary"
@@ -42,8 +42,7 @@ export default function ReportActions({ report, recommendation }) {
           label={t('detail.trends')}
           onPress={openTrends}
         />
-      </WrappingRow>
-      <WrappingRow>
+
         <Button
           isCompact
           variant="secondary"

@@ -1,13 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
-import {
-  colors,
-  fontSizes,
-  LINE_HEIGHT_RATIO,
-  radii,
-  spacing,
-  tones,
-} from '../../constants/theme.js';
+import { colors, fontSizes, LINE_HEIGHT_RATIO, spacing, tones } from '../../constants/theme.js';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 import { SOIL_PARAMETERS } from '../../data/soilParameters.js';
 import { BAND_HEIGHT, BAND_RATINGS } from './chartLayout.js';
@@ -32,7 +25,7 @@ export default function BandAxis({ nutrientId }) {
           key={limit}
           style={[styles.limit, { top: (index + 1) * BAND_HEIGHT - HALF_LINE_HEIGHT }]}
         >
-          <AppText size="caption" allowFontScaling={false}>
+          <AppText size="caption" allowFontScaling={false} color={colors.textSecondary}>
             {limit}
           </AppText>
         </View>
@@ -46,8 +39,5 @@ const styles = StyleSheet.create({
   limit: {
     position: 'absolute',
     alignSelf: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
   },
 });

@@ -11,10 +11,10 @@ import { CHART_HEIGHT, getLabelTop, layOutLabels, layOutMarks } from './chartLay
 /** The plot width on a 360 dp screen, used until the first layout. */
 const INITIAL_WIDTH = 238;
 const LABEL_HEIGHT = fontSizes.caption * LINE_HEIGHT_RATIO;
-const CHARACTER_WIDTH = fontSizes.caption * 0.56;
+const CHARACTER_WIDTH = fontSizes.caption * 0.54;
 
 function createLabel(mark, text, top) {
-  const width = text.length * CHARACTER_WIDTH + spacing.md;
+  const width = text.length * CHARACTER_WIDTH + spacing.sm;
   return { id: mark.id, x: mark.x, text, top, width, height: LABEL_HEIGHT };
 }
 

@@ -81,8 +81,8 @@ export function layOutMarks(nutrientId, points, width) {
 
 function isOverlapping(a, b) {
   return (
-    a.left < b.left + b.width + LABEL_GAP &&
-    b.left < a.left + a.width + LABEL_GAP &&
+    a.left < b.left + b.width &&
+    b.left < a.left + a.width &&
     a.top < b.top + b.height &&
     b.top < a.top + a.height
   );
