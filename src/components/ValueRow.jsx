@@ -2,14 +2,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, fonts, fontSizes, spacing } from '../constants/theme.js';
 import AppText from './AppText.jsx';
 
-/** Fits the longest word of a fertilizer name, and leaves the rest of the row to its figure. */
-const PROMINENT_LABEL_MAX_WIDTH = 136;
-
 /** A label with `value` at the right, or on the next line when both do not fit. */
 export default function ValueRow({ label, value, unit, isProminent }) {
   return (
     <View style={styles.row}>
-      <AppText bold={isProminent} style={isProminent ? styles.prominentLabel : styles.label}>
+      <AppText bold={isProminent} style={styles.label}>
         {label}
       </AppText>
       <AppText bold size={isProminent ? 'figure' : 'body'} style={styles.value}>
@@ -23,7 +20,6 @@ export default function ValueRow({ label, value, unit, isProminent }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { maxWidth: '100%' },
-  prominentLabel: { maxWidth: PROMINENT_LABEL_MAX_WIDTH },
   value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
   unit: { color: colors.textSecondary, fontFamily: fonts.regular, fontSize: fontSizes.body },
 });

@@ -50,8 +50,8 @@ export const LINE_HEIGHT_RATIO = 1.5;
 /** Anek sits above the centre of its line by this multiple of the font size. */
 export const BASELINE_OFFSET_RATIO = 0.12;
 
-/** The largest system font scale that is applied. Body text is then 27 dp. */
-export const MAX_FONT_SCALE = 1.5;
+/** The largest system font scale that is applied. Every screen fits 320 dp at this scale. */
+export const MAX_FONT_SCALE = 1.3;
 
 export const radii = { input: 12, button: 14, card: 18, hero: 22, pill: 999 };
 
@@ -72,7 +72,7 @@ export const pictureSizes = {
 
 export const touchSizes = { minimum: 48, primary: 56, shutter: 80 };
 
-export const opacities = { pressed: 0.7, disabled: 0.45, dimmed: 0.3 };
+export const opacities = { pressed: 0.7, disabled: 0.45 };
 
 export const shadows = {
   card: '0 1px 5px rgba(17, 24, 39, 0.07)',

@@ -1,8 +1,9 @@
 import { getCrop } from '../data/crops.js';
+import { SOIL_PARAMETERS } from '../data/soilParameters.js';
 import { splitIntoAcres } from '../domain/dose/area.js';
 import { formatNumber } from './formatNumber.js';
 
-const BRACKETED_SUFFIX = / \(.*\)$/;
+const BRACKETED_SUFFIX = / \((.*)\)$/;
 const NO_BREAK_SPACE = '\u00A0';
 const FIELD_SUFFIXES = { kn: 'Kn', en: 'En' };
 
@@ -11,6 +12,7 @@ export function createFormatters(language, t) {
   /** Reads a bilingual field of a table row: 'name' reads `nameEn` or `nameKn`. */
   const getRowText = (row, fieldName) => row[fieldName + FIELD_SUFFIXES[language]];
   const getShortName = (row) => getRowText(row, 'name').replace(BRACKETED_SUFFIX, '');
+  const getNameSuffix = (row) => getRowText(row, 'name').match(BRACKETED_SUFFIX)?.[1];
 
   function formatMonthYear(time) {
     const date = new Date(time);
@@ -53,9 +55,15 @@ export function createFormatters(language, t) {
     return `${formatNumber(numberText)}${NO_BREAK_SPACE}${t(`unit.${unit}`)}`;
   }
 
+  function formatSoilAmount(nutrientId, amount) {
+    const { unit } = SOIL_PARAMETERS[nutrientId];
+    return unit === '%' ? `${amount}%` : `${amount} ${t(`unit.${unit}`)}`;
+  }
+
   return {
     getRowText,
     getShortName,
+    getNameSuffix,
     formatMonthYear,
     formatDate,
     formatCrop,
@@ -63,5 +71,6 @@ export function createFormatters(language, t) {
     formatArea,
     formatSize,
     formatFigure,
+    formatSoilAmount,
   };
 }

@@ -73,7 +73,7 @@ export default {
   'review.clearDate': 'Clear date',
   'review.extras': 'Other nutrients and salt',
   'review.extrasFilled': '{count} of {total} filled in',
-  'review.extrasHint': 'Tap what your card says. Tap again to clear it.',
+  'review.extrasHint': 'Tap what your card says. Tap again to clear.',
   'review.next': 'Next',
 
   'uncertain.general': 'Not sure. Check it on your card.',
@@ -304,6 +304,7 @@ export default {
   'about.version': 'Version {version}',
   'about.privacy':
     'Bogase works without internet and has no account. It sends your reports and photos to no one, unless you share them.',
+  'about.iCloud': 'Your iPhone’s own iCloud backup can include the card photos.',
   'about.limits':
     'Doses come from published crop tables, adjusted to your soil. No agronomist has reviewed them for this app. When in doubt, ask your Raitha Samparka Kendra.',
 

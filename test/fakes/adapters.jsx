@@ -6,6 +6,7 @@ import { CLEAR_CARD_RESULT } from './recognizer.js';
 import { createFakeStorage } from './storage.js';
 
 function createFakeCamera(files) {
+  const getPermission = jest.fn(async () => 'granted');
   const takePhoto = jest.fn(async () => files.createTemporaryFile());
 
   function CameraPreview({ ref, ...previewProps }) {
@@ -16,8 +17,8 @@ function createFakeCamera(files) {
   return {
     CameraPreview,
     takePhoto,
-    getPermission: jest.fn(async () => 'granted'),
-    requestPermission: jest.fn(async () => 'granted'),
+    getPermission,
+    requestPermission: jest.fn(() => getPermission()),
   };
 }
 

@@ -19,13 +19,16 @@ async function takePhoto() {
   await pressButton('Take photo');
 }
 
-test('requests an undecided permission on entry', async () => {
-  phone.camera.getPermission.mockResolvedValue('undetermined');
+test.each(['undetermined', 'denied'])(
+  'requests a permission that is %s on entry',
+  async (status) => {
+    phone.camera.getPermission.mockResolvedValue(status);
 
-  await openCapture();
+    await openCapture();
 
-  expect(phone.camera.requestPermission).toHaveBeenCalledTimes(1);
-});
+    expect(phone.camera.requestPermission).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('shows the camera when the permission is granted in system settings', async () => {
   phone.camera.getPermission.mockResolvedValue('denied');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CROPS } from '../../src/data/crops.js';
 import { RATINGS } from '../../src/data/soilParameters.js';
 import { calculateRecommendation } from '../../src/domain/dose/calculateRecommendation.js';

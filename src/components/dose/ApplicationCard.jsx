@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { borders, colors, spacing } from '../../constants/theme.js';
 import { useTranslation } from '../../context/SettingsContext.jsx';
@@ -73,7 +74,7 @@ function Application({ recommendation, application, number }) {
 }
 
 /** When to apply. */
-export default function ApplicationCard({ recommendation }) {
+export default memo(function ApplicationCard({ recommendation }) {
   const { t } = useTranslation();
   return (
     <Card title={t('dose.apply')} testID="applications">
@@ -87,7 +88,7 @@ export default function ApplicationCard({ recommendation }) {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   application: { flexDirection: 'row', gap: spacing.md },

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { useTranslation } from '../../context/SettingsContext.jsx';
@@ -14,12 +14,15 @@ import ValueRow from '../ValueRow.jsx';
 import FertilizerRow from './FertilizerRow.jsx';
 
 function PurchaseFigures({ purchase }) {
-  const { t, formatFigure, getRowText } = useTranslation();
+  const { t, formatFigure, getShortName, getNameSuffix } = useTranslation();
   const { fertilizerId, quantityKg, perPlantG, bags, bagKg, isLoose } = purchase;
-  const name = getRowText(getFertilizer(fertilizerId), 'name');
-  const { numberText, unit } = getWeightFigure(quantityKg);
-
+  const fertilizer = getFertilizer(fertilizerId);
+  const name = getShortName(fertilizer);
   if (quantityKg === 0) return <ValueRow label={name} value={t('dose.notNeeded')} />;
+
+  const { numberText, unit } = getWeightFigure(quantityKg);
+  const bagText = bags > 0 && t(isLoose ? 'dose.loose' : 'dose.bags', { count: bags, bagKg });
+  const details = [bagText, getNameSuffix(fertilizer)].filter(Boolean);
   return (
     <>
       <ValueRow
@@ -28,11 +31,9 @@ function PurchaseFigures({ purchase }) {
         value={formatNumber(numberText)}
         unit={t(`unit.${unit}`)}
       />
-      {bags > 0 && (
-        <Caption>{t(isLoose ? 'dose.loose' : 'dose.bags', { count: bags, bagKg })}</Caption>
-      )}
+      {details.length > 0 && <Caption>{details.join(' · ')}</Caption>}
       {perPlantG !== null && (
-        <Caption>
+        <Caption bold>
           {t('dose.perPlant', { quantity: formatFigure(getGramFigure(perPlantG)) })}
         </Caption>
       )}
@@ -40,24 +41,30 @@ function PurchaseFigures({ purchase }) {
   );
 }
 
+const PurchaseRows = memo(function PurchaseRows({ recommendation }) {
+  return (
+    <View style={styles.rows}>
+      {getPurchases(recommendation).map((purchase, index) => (
+        <Fragment key={purchase.fertilizerId}>
+          {index > 0 && <DashedRule />}
+          <FertilizerRow
+            rowId={getPurchaseRowId(recommendation, purchase)}
+            fertilizerId={purchase.fertilizerId}
+          >
+            <PurchaseFigures purchase={purchase} />
+          </FertilizerRow>
+        </Fragment>
+      ))}
+    </View>
+  );
+});
+
 /** What to buy. `children` follow the rows. */
 export default function PurchaseCard({ recommendation, children }) {
   const { t } = useTranslation();
   return (
     <Card title={t(recommendation.isYearly ? 'dose.buyPerYear' : 'dose.buy')} testID="purchases">
-      <View style={styles.rows}>
-        {getPurchases(recommendation).map((purchase, index) => (
-          <Fragment key={purchase.fertilizerId}>
-            {index > 0 && <DashedRule />}
-            <FertilizerRow
-              rowId={getPurchaseRowId(recommendation, purchase)}
-              fertilizerId={purchase.fertilizerId}
-            >
-              <PurchaseFigures purchase={purchase} />
-            </FertilizerRow>
-          </Fragment>
-        ))}
-      </View>
+      <PurchaseRows recommendation={recommendation} />
       {children}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import Deferred from '../Deferred.jsx';
 import AdviceNotices from './AdviceNotices.jsx';
 import ApplicationCard from './ApplicationCard.jsx';
 import DensityNotice from './DensityNotice.jsx';
@@ -8,8 +8,8 @@ import PurchaseCard from './PurchaseCard.jsx';
 import SourceLine from './SourceLine.jsx';
 import TargetCard from './TargetCard.jsx';
 
-/** One whole recommendation. With `onSelectSource`, its phosphorus source can be changed. */
-export default memo(function RecommendationView({ soilTest, recommendation, onSelectSource }) {
+/** One recommendation, then `children`. With `onSelectSource`, DAP can be replaced. */
+export default function RecommendationView({ soilTest, recommendation, onSelectSource, children }) {
   return (
     <>
       <DoseHero recommendation={recommendation} />
@@ -25,10 +25,13 @@ export default memo(function RecommendationView({ soilTest, recommendation, onSe
           />
         )}
       </PurchaseCard>
-      <ApplicationCard recommendation={recommendation} />
-      <AdviceNotices soilTest={soilTest} recommendation={recommendation} />
-      <TargetCard soilTest={soilTest} recommendation={recommendation} />
-      <SourceLine recommendation={recommendation} />
+      <Deferred>
+        <ApplicationCard recommendation={recommendation} />
+        <AdviceNotices soilTest={soilTest} recommendation={recommendation} />
+        <TargetCard soilTest={soilTest} recommendation={recommendation} />
+        <SourceLine recommendation={recommendation} />
+        {children}
+      </Deferred>
     </>
   );
-});
+}

@@ -20,7 +20,7 @@ export default function Header({ title, promptClipIds }) {
   }
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+    <View testID="header" style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
       {routeName === 'Home' ? (
         <View style={styles.logo}>
           <Logo size={pictureSizes.small} />
@@ -33,7 +33,14 @@ export default function Header({ title, promptClipIds }) {
           onPress={goBack}
         />
       )}
-      <AppText bold size="title" role="heading" color={colors.accent} style={styles.title}>
+      <AppText
+        bold
+        size="title"
+        role="heading"
+        allowFontScaling={false}
+        color={colors.accent}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <SpeakerButton promptClipIds={promptClipIds} />

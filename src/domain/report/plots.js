@@ -4,18 +4,21 @@ import { normalizeText } from '../text.js';
 // Reports are immutable, so the normalized names of each are computed once.
 const keysByReport = new WeakMap();
 
-function getKeys(report) {
-  if (!keysByReport.has(report)) {
-    const plotKey = `${normalizeText(report.farmerName ?? '')}\n${normalizeText(report.plotName)}`;
-    const searchKey = `${plotKey}\n${normalizeText(report.cardNumber ?? '')}`;
-    keysByReport.set(report, { plotKey, searchKey });
-  }
+/** Calling this while reports load keeps the work out of the first search. */
+export function cacheReportKeys(report) {
+  const plotKey = `${normalizeText(report.farmerName ?? '')}\n${normalizeText(report.plotName)}`;
+  const searchKey = `${plotKey}\n${normalizeText(report.cardNumber ?? '')}`;
+  keysByReport.set(report, { plotKey, searchKey });
+}
+
+function getReportKeys(report) {
+  if (!keysByReport.has(report)) cacheReportKeys(report);
   return keysByReport.get(report);
 }
 
 /** Returns the identity of the report's plot: its farmer name and plot name, normalized. */
 export function getPlotKey(report) {
-  return getKeys(report).plotKey;
+  return getReportKeys(report).plotKey;
 }
 
 /** Returns the reports whose plot name, farmer name or card number has each word of `query`. */
@@ -24,7 +27,7 @@ export function searchReports(reports, query) {
   if (normalizedQuery === '') return reports;
   const words = normalizedQuery.split(' ');
   return reports.filter((report) => {
-    const { searchKey } = getKeys(report);
+    const { searchKey } = getReportKeys(report);
     return words.every((word) => searchKey.includes(word));
   });
 }

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext.js';
 
-/** Asks for an undecided permission on mount. `permission` is null until it has been read. */
+/** Asks for a missing permission on mount. `permission` is null until it has been read. */
 export function useCameraPermission() {
   const { camera } = useAdapters();
   const [permission, setPermission] = useState(null);
@@ -14,7 +14,8 @@ export function useCameraPermission() {
   useEffect(() => {
     camera.getPermission().then((status) => {
       setPermission(status);
-      if (status === 'undetermined') requestPermission();
+      // Android asks again after one denial. Otherwise a denied request resolves at once.
+      if (status !== 'granted') requestPermission();
     });
   }, [camera, requestPermission]);
 

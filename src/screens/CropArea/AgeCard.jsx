@@ -13,7 +13,7 @@ export default function AgeCard({ ageBands, form: { values, errors, setFieldValu
       subtitle={t('crop.ageHint')}
       tone={errors.ageFromYear && tones.error}
     >
-      <WrappingRow role="radiogroup">
+      <WrappingRow role="radiogroup" minCellWidth="31%">
         {ageBands.map(({ fromYear, toYear }) => (
           <Chip
             key={fromYear}

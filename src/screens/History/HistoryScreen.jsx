@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import Button from '../../components/Button.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import ListContent from '../../components/frame/ListContent.jsx';
@@ -24,7 +24,8 @@ export default function HistoryScreen({ navigation }) {
   const { status, reports, unreadableCount } = useReports();
   const [query, setQuery] = useState('');
   const [reportToDelete, setReportToDelete] = useState(null);
-  const matches = useMemo(() => searchReports(reports, query), [reports, query]);
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchReports(reports, deferredQuery), [reports, deferredQuery]);
   const hasReports = reports.length > 0;
 
   const header = (

@@ -28,7 +28,9 @@ export default function StartHint() {
 
 const styles = StyleSheet.create({
   hint: {
-    gap: spacing.md,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
     borderRadius: radii.card,

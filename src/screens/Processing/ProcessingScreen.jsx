@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Screen from '../../components/frame/Screen.jsx';
-import { colors, opacities, spacing } from '../../constants/theme.js';
+import { colors, radii, spacing } from '../../constants/theme.js';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useDraft, useDraftActions } from '../../context/DraftContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
@@ -56,9 +56,9 @@ export default function ProcessingScreen({ navigation, route }) {
         />
         <ScanLine />
       </View>
-      <View accessible aria-live="polite" style={[StyleSheet.absoluteFill, styles.status]}>
+      <View accessible aria-live="polite" style={styles.status}>
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-        <AppText bold centered size="figure" color={colors.textOnDark}>
+        <AppText bold centered size="title" color={colors.textOnDark} style={styles.statusText}>
           {t('processing.reading')}
         </AppText>
       </View>
@@ -68,6 +68,19 @@ export default function ProcessingScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   photoArea: { flex: 1, margin: spacing.lg },
-  photo: { flex: 1, opacity: opacities.dimmed },
-  status: { justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+  photo: { flex: 1 },
+  status: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.xxl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.hero,
+    backgroundColor: colors.hero,
+  },
+  statusText: { flexShrink: 1 },
 });

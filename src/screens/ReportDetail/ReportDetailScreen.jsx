@@ -53,8 +53,9 @@ function ReportDetail({ report }) {
               ))}
             </WrappingRow>
           )}
-          <RecommendationView soilTest={report} recommendation={recommendation} />
-          <SoilTestCard report={report} />
+          <RecommendationView soilTest={report} recommendation={recommendation}>
+            <SoilTestCard report={report} />
+          </RecommendationView>
         </ScrollContent>
       </Screen>
     </>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import Button from '../../components/Button.jsx';
 import RecommendationView from '../../components/dose/RecommendationView.jsx';
 import Screen from '../../components/frame/Screen.jsx';
@@ -27,10 +27,6 @@ export default function ResultScreen({ navigation }) {
 
   const [saveReport, isSaving] = useSaveReport(draft, report);
   const { shareSlip, isSharing, hiddenSlip } = useSlipSharing(savedReport, recommendation);
-  const selectSource = useCallback(
-    (phosphorusSourceId) => updateDraft({ phosphorusSourceId }),
-    [updateDraft],
-  );
 
   const footer = isSaved ? (
     <SavedActions isSharing={isSharing} onShare={shareSlip} />
@@ -59,14 +55,15 @@ export default function ResultScreen({ navigation }) {
           <RecommendationView
             soilTest={report}
             recommendation={recommendation}
-            onSelectSource={selectSource}
-          />
-          <Button
-            variant="secondary"
-            icon="create-outline"
-            label={t('result.change')}
-            onPress={() => navigation.popTo('CropArea', {}, { merge: true })}
-          />
+            onSelectSource={(phosphorusSourceId) => updateDraft({ phosphorusSourceId })}
+          >
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label={t('result.change')}
+              onPress={() => navigation.popTo('CropArea', {}, { merge: true })}
+            />
+          </RecommendationView>
           {otherChangedRecommendations.map((other) => (
             <RecommendationView key={other.id} soilTest={report} recommendation={other} />
           ))}

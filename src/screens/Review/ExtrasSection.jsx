@@ -19,7 +19,7 @@ const StatusField = memo(function StatusField({ parameterId, value, isUncertain,
   return (
     <View style={styles.field}>
       <AppText bold size="small">{`${name} (${symbol})`}</AppText>
-      <WrappingRow>
+      <WrappingRow minCellWidth="48%">
         {Object.values(statuses).map((status) => (
           <Chip
             key={status}

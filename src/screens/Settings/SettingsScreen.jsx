@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Card from '../../components/Card.jsx';
 import Chip from '../../components/Chip.jsx';
 import Screen from '../../components/frame/Screen.jsx';
@@ -37,6 +38,9 @@ export default function SettingsScreen() {
         <BackupCard />
         <Card title={t('about.title')} subtitle={t('about.version', { version: appVersion })}>
           <Message tone={tones.neutral} icon="lock-closed" text={t('about.privacy')} />
+          {Platform.OS === 'ios' && (
+            <Message tone={tones.neutral} icon="cloud" text={t('about.iCloud')} />
+          )}
           <Message tone={tones.neutral} icon="information-circle" text={t('about.limits')} />
         </Card>
         <DeleteAllButton />

@@ -2,19 +2,18 @@ import { memo } from 'react';
 import Card from '../../components/Card.jsx';
 import StatusRow from '../../components/report/StatusRow.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
-import { SOIL_PARAMETERS } from '../../data/soilParameters.js';
 import { getMeasuredChange, getTrendPoints } from '../../domain/report/trend.js';
 import TrendChart from './TrendChart.jsx';
 
 /** Describes the change as an amount between two measurements, else by the earlier rating. */
-function formatChange({ t, formatMonthYear }, nutrientId, ratedPoints) {
+function formatChange({ t, formatMonthYear, formatSoilAmount }, nutrientId, ratedPoints) {
   if (ratedPoints.length < 2) return t('trends.needMore');
   const [first] = ratedPoints;
   const date = formatMonthYear(first.time);
   const change = getMeasuredChange(ratedPoints);
   if (change === null) return t('trends.was', { rating: t(`status.${first.rating}`), date });
   if (change === 0) return t('trends.same', { date });
-  const amount = `${Math.abs(change)} ${t(`unit.${SOIL_PARAMETERS[nutrientId].unit}`)}`;
+  const amount = formatSoilAmount(nutrientId, Math.abs(change));
   return t(change > 0 ? 'trends.up' : 'trends.down', { amount, date });
 }
 

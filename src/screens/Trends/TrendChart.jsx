@@ -56,7 +56,7 @@ export default function TrendChart({ nutrientId, points }) {
       <BandAxis nutrientId={nutrientId} />
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.plot}>
         <ChartDrawing marks={marks} width={width} />
-        {layOutLabels(valueLabels, width).map((label) => (
+        {layOutLabels(valueLabels, width, marks).map((label) => (
           <ChartLabel key={label.id} bold label={label} />
         ))}
         {layOutLabels(dateLabels, width).map((label) => (

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import Caption from '../../components/Caption.jsx';
+import Deferred from '../../components/Deferred.jsx';
 import Screen from '../../components/frame/Screen.jsx';
 import ScrollContent from '../../components/frame/ScrollContent.jsx';
 import ScanInvitation from '../../components/report/ScanInvitation.jsx';
@@ -35,7 +36,7 @@ export default function TrendsScreen({ navigation, route }) {
           />
         )}
         {hasTrend(plot) ? (
-          <>
+          <Deferred>
             {tests.length < plot.reports.length && (
               <Caption centered>{t('trends.latestOnly', { count: tests.length })}</Caption>
             )}
@@ -45,7 +46,7 @@ export default function TrendsScreen({ navigation, route }) {
             <Caption centered size="caption">
               {t('trends.legend')}
             </Caption>
-          </>
+          </Deferred>
         ) : (
           <ScanInvitation title={t('trends.needMore')} text={t('trends.needMoreHint')} />
         )}

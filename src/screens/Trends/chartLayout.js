@@ -90,13 +90,21 @@ function isOverlapping(a, b) {
 
 /**
  * Centres each `{ x, top, width, height }` label on its `x` within `maxRight`, and drops those that
- * would overlap. The last label has priority, then the first.
+ * would overlap. The last label has priority, then the first. No other label may cover a mark.
  */
-export function layOutLabels(labels, maxRight) {
+export function layOutLabels(labels, maxRight, marks = []) {
+  const markBoxes = marks.map(({ x, top, bottom }) => ({
+    left: x,
+    top,
+    width: 0,
+    height: bottom - top,
+  }));
   const visibleLabels = [];
   for (const label of [...labels.slice(-1), ...labels.slice(0, -1)]) {
     const box = { ...label, left: clamp(label.x - label.width / 2, 0, maxRight - label.width) };
-    if (!visibleLabels.some((other) => isOverlapping(box, other))) visibleLabels.push(box);
+    const isEndLabel = label === labels[0] || label === labels[labels.length - 1];
+    const obstacles = isEndLabel ? visibleLabels : [...visibleLabels, ...markBoxes];
+    if (!obstacles.some((other) => isOverlapping(box, other))) visibleLabels.push(box);
   }
   return visibleLabels;
 }

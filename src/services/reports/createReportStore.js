@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { cacheReportKeys } from '../../domain/report/plots.js';
 import { createObservableState } from '../createObservableState.js';
 import { runInBatches } from '../runInBatches.js';
 import { deleteOrphanedImages, deleteReportImage, storeReportImage } from './reportImages.js';
@@ -39,6 +40,12 @@ export function createReportStore({ storage, files }) {
     return result;
   }
 
+  function cacheReport(report) {
+    reportsById.set(report.id, report);
+    unreadableIds.delete(report.id);
+    cacheReportKeys(report);
+  }
+
   function publishReports() {
     const reports = [...reportsById.values()].sort((a, b) => b.updatedAt - a.updatedAt);
     setState({ reports, unreadableCount: unreadableIds.size });
@@ -65,7 +72,7 @@ export function createReportStore({ storage, files }) {
     const batch = await readReports(storage, reportIds);
     reportIds.forEach((id) => unloadedIds.delete(id));
     batch.unreadableIds.forEach((id) => unreadableIds.add(id));
-    batch.reports.forEach((report) => reportsById.set(report.id, report));
+    batch.reports.forEach(cacheReport);
     publishReports();
   }
 
@@ -118,7 +125,7 @@ export function createReportStore({ storage, files }) {
       await deleteReportImage(files, newImageName);
       throw error;
     }
-    reportsById.set(report.id, report);
+    cacheReport(report);
     await publishAndWriteIndex();
     return report;
   }
@@ -153,10 +160,7 @@ export function createReportStore({ storage, files }) {
     try {
       await runInBatches(records, BATCH_SIZE, async (batch, startIndex) => {
         await writeReports(storage, batch);
-        for (const report of batch) {
-          reportsById.set(report.id, report);
-          unreadableIds.delete(report.id);
-        }
+        batch.forEach(cacheReport);
         onProgress((startIndex + batch.length) / records.length);
       });
     } finally {

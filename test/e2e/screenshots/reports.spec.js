@@ -5,7 +5,7 @@ const LONG_NAME_REPORT = createSampleReport({
   id: 'long-names',
   plotName: 'The field behind the old temple tank, 2B',
   farmerName: 'ಶ್ರೀಮತಿ ಲಕ್ಷ್ಮೀದೇವಮ್ಮ ಕೋಂ ವೆಂಕಟರಮಣಪ್ಪ',
-  cardNumber: 'KA/2026-27/KOLAR/MULBAGAL/142/3-B',
+  cardNumber: 'KA/2026-27/KOLAR-MULBAGAL/142/3-B',
   crop: { cropId: 'mulberry_irrigated', acres: '99', guntas: '39.5' },
 });
 LONG_NAME_REPORT.recommendations.push(...SAMPLE_REPORTS[2].recommendations);

@@ -1,19 +1,22 @@
 import { expect } from '@playwright/test';
+import { MAX_FONT_SCALE } from '../../../src/constants/theme.js';
 import { findLayoutFaults } from './findLayoutFaults.js';
 import { test } from './fixtures.js';
 
 const DISPLAYS = {
   '360x800': { viewport: { width: 360, height: 800 }, fontScale: 1 },
   '320x640': { viewport: { width: 320, height: 640 }, fontScale: 1 },
-  '320x640-large-text': { viewport: { width: 320, height: 640 }, fontScale: 1.3 },
+  '320x640-large-text': { viewport: { width: 320, height: 640 }, fontScale: MAX_FONT_SCALE },
 };
 const ANIMATION_MS = 400;
 
-/** Runs in the page, which has no system font scale. Discs and charts keep their size on a phone. */
+/** Runs in the page, which has no system font scale. Discs, headers and charts do not scale. */
 function scaleText(fontScale) {
   for (const element of document.querySelectorAll('[dir]:not([data-scaled])')) {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    const isFixed = element.parentElement.closest('[aria-hidden=true], [data-testid=trend-chart]');
+    const isFixed = element.parentElement.closest(
+      '[aria-hidden=true], [data-testid=header], [data-testid=trend-chart]',
+    );
     if (isFixed || !fontFamily.includes('Anek')) continue;
     element.dataset.scaled = 'true';
     element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;

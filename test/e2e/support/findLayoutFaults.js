@@ -29,7 +29,8 @@ export function findLayoutFaults() {
       const range = new Range();
       range.setStart(node, word.index);
       range.setEnd(node, word.index + word[0].length);
-      if (range.getClientRects().length > 1) faults.push(`Line break inside a word: ${word[0]}`);
+      const lineTops = new Set([...range.getClientRects()].map((rectangle) => rectangle.top));
+      if (lineTops.size > 1) faults.push(`Line break inside a word: ${word[0]}`);
     }
   }
   return faults;
