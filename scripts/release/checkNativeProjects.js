@@ -40,6 +40,10 @@ function checkAndroid(readFile) {
       `android: no library can add ${name}`,
       isRemoved(manifest + releaseManifest, name),
     ]),
+    [
+      'android: text wraps by advance width',
+      /useBoundsForWidth[^>]*>false</.test(readFile('android/app/src/main/res/values/styles.xml')),
+    ],
     ['android: no cloud backup', manifest.includes('android:allowBackup="false"')],
     [
       'android: 50 MB of storage',
