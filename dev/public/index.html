@@ -56,6 +56,20 @@
         event.preventDefault();
         event.stopImmediatePropagation();
       });
+
+      // A mouse drag ends in a click. A swipe on a phone does not.
+      const MAX_CLICK_DISTANCE = 10;
+      let pressX = 0;
+      addEventListener('pointerdown', (event) => (pressX = event.clientX), true);
+      addEventListener(
+        'click',
+        (event) => {
+          const isDrag =
+            event.pointerType === 'mouse' && Math.abs(event.clientX - pressX) > MAX_CLICK_DISTANCE;
+          if (isDrag) event.stopPropagation();
+        },
+        true,
+      );
     </script>
   </head>
   <body>
