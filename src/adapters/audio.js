@@ -14,8 +14,12 @@ function playToEnd(player, rate, signal) {
 }
 
 export const audio = {
-  /** iOS defaults `playsInSilentMode` to false. */
-  configureSession: () => setAudioModeAsync({ playsInSilentMode: true }),
+  /**
+   * iOS defaults `playsInSilentMode` to false. In any other `interruptionMode`, Android takes and
+   * returns the audio focus for each word of a readout.
+   */
+  configureSession: () =>
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
 
   /**
    * Resolves when the clip ends or `signal` aborts, and rejects when it fails. Each clip has its

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
@@ -7,4 +8,10 @@ export const system = {
   openSettings,
   keepSplashVisible: preventAutoHideAsync,
   hideSplash: hide,
+
+  /** Android rejects both calls when the activity is gone, and there is then no screen to keep on. */
+  setScreenAwake(isAwake) {
+    const request = isAwake ? activateKeepAwakeAsync() : deactivateKeepAwake();
+    request.catch(() => {});
+  },
 };

@@ -20,7 +20,7 @@ export default function Dialog({
   onCancel,
 }) {
   const { t } = useTranslation();
-  const tone = isDestructive ? tones.low : tones.green;
+  const tone = isDestructive ? tones.low : tones.success;
   return (
     <Overlay onClose={onCancel} style={styles.overlay}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>

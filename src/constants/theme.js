@@ -34,7 +34,6 @@ export const tones = {
   neutral: { text: '#374151', fill: '#F1F5F9' },
   dark: { text: '#FFFFFF', fill: '#44403C' },
   accent: { text: '#012B13', fill: '#C8D94D' },
-  green: { text: '#14532D', fill: '#DCFCE7' },
   blue: { text: '#1E3A8A', fill: '#DBEAFE' },
   brown: { text: '#7C2D12', fill: '#FEF3C7' },
 };

@@ -1,5 +1,11 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import { createManualDraft, createReportDraft, createScanDraft } from '../domain/draft/draft.js';
+import {
+  applyCropForm,
+  createManualDraft,
+  createReportDraft,
+  createScanDraft,
+  markDraftSaved,
+} from '../domain/draft/draft.js';
 import { createId } from '../services/createId.js';
 
 const DraftContext = createContext(null);
@@ -18,6 +24,12 @@ export function DraftProvider({ children }) {
       startReportDraft: (report, recommendationId = createId()) =>
         setDraft(createReportDraft(report, recommendationId)),
       updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
+      submitCropForm(cropForm) {
+        const unusedId = createId();
+        setDraft((current) => applyCropForm(current, cropForm, unusedId));
+      },
+      markSaved: (savedDraft, report) =>
+        setDraft((current) => markDraftSaved(current, savedDraft, report)),
     }),
     [],
   );

@@ -7,13 +7,22 @@ import { useSettings } from './SettingsContext.jsx';
 const VoiceContext = createContext(null);
 
 export function VoiceProvider({ children }) {
-  const { audio } = useAdapters();
+  const { audio, system } = useAdapters();
   const { voiceOn } = useSettings().settings;
   const [player] = useState(() => createVoicePlayer(audio));
 
   useEffect(() => {
     if (!voiceOn) player.stopAll();
   }, [player, voiceOn]);
+
+  // A readout can outlast the screen timeout, which would send the app to the background.
+  const isPlaying = useSyncExternalStore(
+    player.subscribe,
+    () => player.getState().playbackId !== null,
+  );
+  useEffect(() => {
+    system.setScreenAwake(isPlaying);
+  }, [isPlaying, system]);
 
   // Without this, a clip pauses in the background and resumes in mid-sentence.
   useEffect(() => {

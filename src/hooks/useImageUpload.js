@@ -32,6 +32,7 @@ export function useImageUpload(onCancel) {
 
   const [uploadImage] = useExclusiveAction(async () => {
     player.stopAll();
+    navigation.setParams({ imageError: undefined });
     try {
       const image = await imagePicker.pickImage();
       if (image) await processImage(image);

@@ -14,10 +14,10 @@ export function useVoicePrompt(clipIds) {
   const promptKey = clipIds.join();
 
   const playPrompt = () => playClips(clipIds);
-  const onPromptDue = useEffectEvent(playPrompt);
+  const playCurrentPrompt = useEffectEvent(playPrompt);
 
   useEffect(() => {
-    if (isFocused && voiceOn) onPromptDue();
+    if (isFocused && voiceOn) playCurrentPrompt();
   }, [isFocused, voiceOn, promptKey]);
 
   return playPrompt;

@@ -44,5 +44,8 @@ test('rejects when the player reports an error', async () => {
 test('plays on a silenced iPhone', () => {
   audio.configureSession();
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true });
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+  });
 });

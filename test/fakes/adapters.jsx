@@ -46,6 +46,11 @@ export function createFakeAdapters() {
       shareFile: jest.fn(async () => {}),
       deleteLastCapture: jest.fn(),
     },
-    system: { appVersion: '1.2.3', hideSplash: jest.fn(), openSettings: jest.fn(async () => {}) },
+    system: {
+      appVersion: '1.2.3',
+      hideSplash: jest.fn(),
+      setScreenAwake: jest.fn(),
+      openSettings: jest.fn(async () => {}),
+    },
   };
 }

@@ -11,7 +11,7 @@ export function createFakeAudio() {
       return new Promise((resolve, reject) => {
         clip.finish = resolve;
         clip.fail = () => reject(new Error(`Clip ${id} failed`));
-        signal.addEventListener('abort', resolve);
+        signal.onabort = resolve;
       }).finally(() => {
         clip.isPlaying = false;
       });

@@ -19,16 +19,23 @@ async function takePhoto() {
   await pressButton('Take photo');
 }
 
-test.each(['undetermined', 'denied'])(
-  'requests a permission that is %s on entry',
-  async (status) => {
-    phone.camera.getPermission.mockResolvedValue(status);
+test('shows the camera once an undecided permission is allowed', async () => {
+  phone.camera.getPermission.mockResolvedValue('undetermined');
+  phone.camera.requestPermission.mockResolvedValue('granted');
+  await openCapture();
 
-    await openCapture();
+  await pressButton('Allow camera');
 
-    expect(phone.camera.requestPermission).toHaveBeenCalledTimes(1);
-  },
-);
+  expect(screen.getByTestId('camera')).toBeOnTheScreen();
+});
+
+test('requests a denied permission again on entry', async () => {
+  phone.camera.getPermission.mockResolvedValue('denied');
+
+  await openCapture();
+
+  expect(phone.camera.requestPermission).toHaveBeenCalledTimes(1);
+});
 
 test('shows the camera when the permission is granted in system settings', async () => {
   phone.camera.getPermission.mockResolvedValue('denied');

@@ -1,5 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getSelectedOptions, pressButton, pressOption, typeText } from '../support/appDriver.jsx';
+import { screen } from '@testing-library/react-native';
+import {
+  getSelectedOptions,
+  pressButton,
+  pressOption,
+  sendEvent,
+  typeText,
+} from '../support/appDriver.jsx';
 import { chooseSpecies, openCropGrid, openResult } from '../support/flows.js';
 
 test('a category shows only its species', async () => {
@@ -68,14 +74,16 @@ test('keeps the typed area through Back and Next', async () => {
   expect(screen.getByLabelText('Acres')).toHaveDisplayValue('2');
 });
 
-test('a double tap on Back closes one screen', async () => {
+test.each([
+  [1000, 1200, 'Crop & area'],
+  [5000, 5600, 'Soil status'],
+])('taps on Back at %d and %d ms end on %s', async (firstTime, secondTime, expected) => {
   await openResult();
-  const backButton = screen.getByRole('button', { name: 'Back' });
 
-  await act(async () => {
-    fireEvent.press(backButton);
-    fireEvent.press(backButton);
-  });
+  for (const timestamp of [firstTime, secondTime]) {
+    const nativeEvent = { timestamp, pageX: 28, pageY: 28 };
+    await sendEvent(screen.getByRole('button', { name: 'Back' }), 'press', { nativeEvent });
+  }
 
-  expect(screen.getByText('Crop & area')).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });

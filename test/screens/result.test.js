@@ -145,3 +145,41 @@ describe('saving', () => {
     expect(screen.getByTestId('camera')).toBeOnTheScreen();
   });
 });
+
+describe('after saving', () => {
+  beforeEach(async () => {
+    await openResult();
+    await pressButton('Save to history');
+  });
+
+  test('Back returns to Home', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('Latest reports')).toBeOnTheScreen();
+  });
+
+  test('a corrected area replaces the saved dose', async () => {
+    await pressButton('Change crop/area');
+    await typeText('Guntas', '10');
+    await pressButton('Calculate');
+
+    await pressButton('Save changes');
+
+    expect(getStoredReports(phone.storage)).toMatchObject([
+      { recommendations: [{ areaGuntas: 10 }] },
+    ]);
+  });
+
+  test('another species is added beside the saved dose', async () => {
+    await pressButton('Change crop/area');
+    await pressButton(/Change crop/);
+    await chooseSpecies('Onion');
+    await pressButton('Calculate');
+
+    await pressButton('Save changes');
+
+    expect(getStoredReports(phone.storage)).toMatchObject([
+      { recommendations: [{ cropId: 'ragi_rainfed' }, { cropId: 'onion' }] },
+    ]);
+  });
+});

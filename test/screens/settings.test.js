@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_REPORTS } from '../../dev/sampleReports.js';
 import { createBackup } from '../../src/services/backup.js';
 import { getStoredReports } from '../fakes/storage.js';
-import { launchApp, phone, pressButton, pressSwitch } from '../support/appDriver.jsx';
+import { advanceTime, launchApp, phone, pressButton, pressSwitch } from '../support/appDriver.jsx';
 import { openResult } from '../support/flows.js';
 
 async function openSettings(reports) {
@@ -104,6 +104,19 @@ describe('backup', () => {
     await pressButton(answer);
 
     expect(getStoredReports(phone.storage)).toHaveLength(expected);
+  });
+
+  test('reports a restore that fails after Settings is closed', async () => {
+    phone.storage.multiSet = () =>
+      new Promise((_, reject) => setTimeout(reject, 100, new Error('disk is full')));
+    await openSettings();
+    await pickBackup(SAMPLE_REPORTS);
+    await pressButton('Restore');
+
+    await pressButton('Back');
+    await advanceTime(100);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The restore stopped/);
   });
 
   test('says when the backup holds nothing new', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { CLEAR_CARD_RESULT, EMPTY_RESULT } from '../fakes/recognizer.js';
+import { CLEAR_CARD_RESULT, createRecognitionResult, EMPTY_RESULT } from '../fakes/recognizer.js';
 import { advanceTime, launchApp, phone, pressButton, typeText } from '../support/appDriver.jsx';
 import { uploadCard } from '../support/flows.js';
 
@@ -129,4 +129,37 @@ test('leaves no temporary file after a scan is abandoned', async () => {
   await pressButton('Leave');
 
   expect(phone.files.temporaryUris.size).toBe(0);
+});
+
+describe('a retake of a partly read card', () => {
+  async function retakeWith(result) {
+    phone.recognizer.recognize.mockResolvedValue(result);
+    await pressButton('Retake photo');
+    await pressButton('Upload image');
+  }
+
+  beforeEach(() => {
+    const rows = [
+      ['Soil Health Card'],
+      ['Organic Carbon (OC)', '0.42', '%'],
+      ['Available Nitrogen (N)', '250', 'kg/ha'],
+      ['Available Phosphorus (P)', '30', 'kg/ha'],
+    ];
+    phone.recognizer.recognize.mockResolvedValue(createRecognitionResult(rows));
+    return uploadCard();
+  });
+
+  test('keeps a corrected value', async () => {
+    await typeText('Nitrogen', '350');
+
+    await retakeWith(CLEAR_CARD_RESULT);
+
+    expect(screen.getByLabelText('Nitrogen')).toHaveDisplayValue('350');
+  });
+
+  test('keeps the earlier values when the new photo is unread', async () => {
+    await retakeWith(EMPTY_RESULT);
+
+    expect(screen.getByLabelText('Nitrogen')).toHaveDisplayValue('250');
+  });
 });

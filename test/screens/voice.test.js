@@ -146,6 +146,15 @@ describe('readouts', () => {
     expect(screen.getByTestId('spoken-row')).toHaveTextContent(/DAP104\.5 kg/);
   });
 
+  test('the screen stays on only while a readout plays', async () => {
+    await openReportDetail(SAMPLE_REPORTS[0]);
+
+    await pressButton('Play dosage aloud');
+    await pressButton('Stop');
+
+    expect(phone.system.setScreenAwake.mock.calls).toEqual([[false], [true], [false]]);
+  });
+
   test('Stop ends the dosage readout', async () => {
     await openResult();
     await pressButton('Play dosage aloud');

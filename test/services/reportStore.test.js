@@ -59,6 +59,17 @@ describe('loading', () => {
     },
   );
 
+  test.each([{ farmerName: 5 }, { testDate: 2026 }, { nRating: 'none' }, { schemaVersion: 2 }])(
+    'a record with %j hides no other report',
+    async (fields) => {
+      const [first, second] = createReports(2);
+
+      expect(getIds(await openStore(createDisk([{ ...first, ...fields }, second])))).toEqual([
+        'r1',
+      ]);
+    },
+  );
+
   test('keeps an unreadable record and its image', async () => {
     const disk = createDisk([{ id: 'a', imageUri: 'a.jpg' }]);
 

@@ -41,7 +41,7 @@ export default function AdviceNotices({ soilTest, recommendation }) {
     <>
       {omittedExtraIds.length > 0 && (
         <Notice
-          tone={tones.green}
+          tone={tones.success}
           icon="checkmark-circle"
           text={t('advice.omitted', {
             nutrients: listParameters(omittedExtraIds.map((id) => PARAMETER_ID_BY_EXTRA[id])),

@@ -12,12 +12,11 @@ import { getSuitablePhosphorusSourceIds } from '../../domain/dose/phosphorusSour
 import { getPurchases } from '../../domain/dose/purchases.js';
 import { getWeightFigure } from '../../domain/dose/quantity.js';
 import Caption from '../Caption.jsx';
-import ListContent from '../frame/ListContent.jsx';
 import Icon from '../Icon.jsx';
 import FertilizerBag from '../illustrations/FertilizerBag.jsx';
 import ListRow from '../ListRow.jsx';
 import OptionRow from '../OptionRow.jsx';
-import Sheet from '../Sheet.jsx';
+import SelectionSheet from '../SelectionSheet.jsx';
 
 function SourceOption({ soilTest, selection, sourceId, onPress }) {
   const { t, formatFigure, getShortName } = useTranslation();
@@ -66,22 +65,22 @@ export default function PhosphorusChoice({ soilTest, recommendation, onSelect })
         style={styles.opener}
       />
       {isOpen && (
-        <Sheet title={t('phosphorus.title')} onClose={() => setIsOpen(false)}>
-          <ListContent
-            data={getSuitablePhosphorusSourceIds(soilTest, selection)}
-            keyExtractor={(sourceId) => sourceId}
-            initialNumToRender={8}
-            ListHeaderComponent={<Caption>{t('phosphorus.hint')}</Caption>}
-            renderItem={({ item }) => (
-              <SourceOption
-                soilTest={soilTest}
-                selection={selection}
-                sourceId={item}
-                onPress={() => selectSource(item)}
-              />
-            )}
-          />
-        </Sheet>
+        <SelectionSheet
+          title={t('phosphorus.title')}
+          onClose={() => setIsOpen(false)}
+          data={getSuitablePhosphorusSourceIds(soilTest, selection)}
+          keyExtractor={(sourceId) => sourceId}
+
+          ListHeaderComponent={<Caption>{t('phosphorus.hint')}</Caption>}
+          renderItem={({ item }) => (
+            <SourceOption
+              soilTest={soilTest}
+              selection={selection}
+              sourceId={item}
+              onPress={() => selectSource(item)}
+            />
+          )}
+        />
       )}
     </>
   );

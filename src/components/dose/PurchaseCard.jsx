@@ -11,6 +11,7 @@ import Caption from '../Caption.jsx';
 import Card from '../Card.jsx';
 import DashedRule from '../DashedRule.jsx';
 import ValueRow from '../ValueRow.jsx';
+import DensityNotice from './DensityNotice.jsx';
 import FertilizerRow from './FertilizerRow.jsx';
 
 function PurchaseFigures({ purchase }) {
@@ -65,6 +66,9 @@ export default function PurchaseCard({ recommendation, children }) {
   return (
     <Card title={t(recommendation.isYearly ? 'dose.buyPerYear' : 'dose.buy')} testID="purchases">
       <PurchaseRows recommendation={recommendation} />
+      {recommendation.plantsPerHa !== null && (
+        <DensityNotice plantsPerHa={recommendation.plantsPerHa} />
+      )}
       {children}
     </Card>
   );

@@ -1,7 +1,6 @@
 import Deferred from '../Deferred.jsx';
 import AdviceNotices from './AdviceNotices.jsx';
 import ApplicationCard from './ApplicationCard.jsx';
-import DensityNotice from './DensityNotice.jsx';
 import DoseHero from './DoseHero.jsx';
 import PhosphorusChoice from './PhosphorusChoice.jsx';
 import PurchaseCard from './PurchaseCard.jsx';
@@ -14,9 +13,6 @@ export default function RecommendationView({ soilTest, recommendation, onSelectS
     <>
       <DoseHero recommendation={recommendation} />
       <PurchaseCard recommendation={recommendation}>
-        {recommendation.plantsPerHa !== null && (
-          <DensityNotice plantsPerHa={recommendation.plantsPerHa} />
-        )}
         {onSelectSource && (
           <PhosphorusChoice
             soilTest={soilTest}

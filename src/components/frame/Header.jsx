@@ -14,11 +14,6 @@ export default function Header({ title, promptClipIds }) {
   const routeName = useRoute().name;
   const insets = useSafeAreaInsets();
 
-  function goBack() {
-    // The second tap of a double tap would close the screen underneath too.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   return (
     <View testID="header" style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
       {routeName === 'Home' ? (
@@ -30,7 +25,7 @@ export default function Header({ title, promptClipIds }) {
           icon="arrow-back"
           label={t('common.back')}
           color={colors.textOnDark}
-          onPress={goBack}
+          onPress={navigation.goBack}
         />
       )}
       <AppText

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { Path, Svg, Text } from 'react-native-svg';
 import { pictureSizes } from '../../constants/theme.js';
 
-/** What each sack says. Sacks are printed in Latin letters whatever the buyer's language. */
-const SACKS = {
+/** The label of each bag. Bags are printed in Latin letters whatever the buyer's language. */
+const BAG_LABELS = {
   urea: { text: 'UREA', color: '#1D4ED8' },
   dap: { text: 'DAP', color: '#374151' },
   mop: { text: 'MOP', color: '#B91C1C' },
@@ -24,7 +24,7 @@ const MAX_LARGE_TEXT_LENGTH = 4;
 
 /** `size` is a key of `pictureSizes`. */
 export default memo(function FertilizerBag({ fertilizerId, size = 'medium' }) {
-  const { text, color } = SACKS[fertilizerId];
+  const { text, color } = BAG_LABELS[fertilizerId];
   return (
     <Svg aria-hidden width={pictureSizes[size]} height={pictureSizes[size]} viewBox="0 0 52 52">
       <Path

@@ -13,9 +13,9 @@ export function usePhotoZoom() {
 
   function clampOffset({ x, y }) {
     'worklet';
-    const hiddenShare = (1 - 1 / scale.get()) / 2;
-    const maxX = size.get().width * hiddenShare;
-    const maxY = size.get().height * hiddenShare;
+    const hiddenFraction = (1 - 1 / scale.get()) / 2;
+    const maxX = size.get().width * hiddenFraction;
+    const maxY = size.get().height * hiddenFraction;
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   }
 

@@ -34,8 +34,8 @@ function buildRecommendations(draft, soilTest) {
 
   return [...selections].map(([id, selection]) => {
     const saved = savedRecommendations.find((recommendation) => recommendation.id === id);
-    const savedInputs = saved && getDoseInputs(savedReport, getSelection(saved));
-    if (isEqual(savedInputs, getDoseInputs(soilTest, selection))) return saved;
+    const savedDoseInputs = saved && getDoseInputs(savedReport, getSelection(saved));
+    if (isEqual(savedDoseInputs, getDoseInputs(soilTest, selection))) return saved;
     const suitableSelection = replaceUnsuitableSource(soilTest, selection);
     return { id, reportId, ...calculateRecommendation(soilTest, suitableSelection) };
   });
@@ -56,6 +56,12 @@ function getEditedFields({ reading, soilForm, savedReport, savedInputs }) {
   return PARAMETER_IDS.filter((id) => names.includes(id));
 }
 
+/** A name that was already blank at the last save keeps its stored default in any language. */
+function getFallbackPlotName({ soilForm, savedInputs, savedReport }, defaultPlotName) {
+  const isUnchanged = savedReport && soilForm.plotName === savedInputs.soilForm.plotName;
+  return isUnchanged ? savedReport.plotName : defaultPlotName;
+}
+
 /** Returns the report of a draft with valid forms. Saving adds its timestamps and `imageUri`. */
 export function buildReport(draft, defaultPlotName) {
   const soilTest = convertSoilFormToTest(draft.soilForm);
@@ -63,7 +69,7 @@ export function buildReport(draft, defaultPlotName) {
     schemaVersion: REPORT_SCHEMA_VERSION,
     id: draft.reportId,
     ...soilTest,
-    plotName: soilTest.plotName ?? defaultPlotName,
+    plotName: soilTest.plotName ?? getFallbackPlotName(draft, defaultPlotName),
     source: draft.source,
     ocrConfidence: draft.savedReport?.ocrConfidence ?? getLowestConfidence(draft.reading),
     editedFields: getEditedFields(draft),

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { EMPTY_READING } from '../card/parseCard.js';
 import { DEFAULT_PHOSPHORUS_SOURCE_ID } from '../dose/convertNutrientsToProducts.js';
 import { convertRecommendationToCropForm, EMPTY_CROP_FORM } from './cropForm.js';
+import { isEntryEmpty } from './soilEntry.js';
 import { convertReadingToSoilForm, convertReportToSoilForm } from './soilForm.js';
 
 const EMPTY_INPUTS = {
@@ -38,18 +39,24 @@ export function getChangedFieldNames(originalForm, soilForm) {
   return Object.keys(soilForm).filter((name) => !isEqual(soilForm[name], originalForm[name]));
 }
 
-/** On a retake, what was typed in `previousDraft` fills the fields that the new scan left empty. */
+/** On a retake, whatever the user entered in `previousDraft` outranks the new scan. */
 export function createScanDraft(ids, { source, imageUri, reading }, previousDraft) {
   const soilForm = convertReadingToSoilForm(reading);
-  if (previousDraft) {
-    const scannedNames = getChangedFieldNames(EMPTY_INPUTS.soilForm, soilForm);
-    const previousScan = convertReadingToSoilForm(previousDraft.reading);
-    for (const name of getChangedFieldNames(previousScan, previousDraft.soilForm)) {
-      if (!scannedNames.includes(name)) soilForm[name] = previousDraft.soilForm[name];
-    }
-    if (reading.fields.n !== null) soilForm.hasNoNitrogen = false;
+  const draft = {
+    ...createManualDraft(ids),
+    source,
+    reading,
+    temporaryImageUri: imageUri,
+    soilForm,
+  };
+  if (!previousDraft) return draft;
+
+  const previousScan = convertReadingToSoilForm(previousDraft.reading);
+  for (const name of getChangedFieldNames(previousScan, previousDraft.soilForm)) {
+    soilForm[name] = previousDraft.soilForm[name];
   }
-  return { ...createManualDraft(ids), source, reading, temporaryImageUri: imageUri, soilForm };
+  if (!isEntryEmpty(soilForm.n)) soilForm.hasNoNitrogen = false;
+  return { ...draft, ...getInputs(previousDraft), soilForm };
 }
 
 /** Returns a draft that edits a recommendation of `report`, or adds one when the id is new. */
@@ -69,8 +76,17 @@ export function createReportDraft(report, recommendationId) {
   };
 }
 
-export function markDraftSaved(draft, savedReport) {
-  return { ...draft, savedReport, savedInputs: getInputs(draft), hasBeenSaved: true };
+/** Records that `savedDraft` was stored. The user may have changed `draft` during the write. */
+export function markDraftSaved(draft, savedDraft, savedReport) {
+  if (draft.reportId !== savedReport.id) return draft;
+  return { ...draft, savedReport, savedInputs: getInputs(savedDraft), hasBeenSaved: true };
+}
+
+/** After a save, another species gets `unusedId`, so it is added beside the saved dose. */
+export function applyCropForm(draft, cropForm, unusedId) {
+  const isNewCrop =
+    draft.hasBeenSaved && cropForm.speciesId !== draft.savedInputs.cropForm.speciesId;
+  return { ...draft, cropForm, recommendationId: isNewCrop ? unusedId : draft.recommendationId };
 }
 
 export function hasUnsavedChanges(draft) {

@@ -3,7 +3,7 @@ import { getTestTime } from './plots.js';
 import { getNutrientResult } from './reportFormat.js';
 
 /** The most points that fit a chart on a small phone. */
-export const MAX_TREND_POINT_COUNT = 20;
+const MAX_TREND_POINT_COUNT = 20;
 
 /** Returns the latest tests of one plot, oldest first, as `{ report, time }`. */
 export function getLatestTests(reports) {

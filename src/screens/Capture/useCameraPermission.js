@@ -2,7 +2,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext.js';
 
-/** Asks for a missing permission on mount. `permission` is null until it has been read. */
+/**
+ * `permission` is null until it has been read. An undecided one is requested only on a tap, because
+ * the system dialog would cut off the spoken explanation.
+ */
 export function useCameraPermission() {
   const { camera } = useAdapters();
   const [permission, setPermission] = useState(null);
@@ -13,9 +16,9 @@ export function useCameraPermission() {
 
   useEffect(() => {
     camera.getPermission().then((status) => {
-      setPermission(status);
       // Android asks again after one denial. Otherwise a denied request resolves at once.
-      if (status !== 'granted') requestPermission();
+      if (status === 'denied') requestPermission();
+      else setPermission(status);
     });
   }, [camera, requestPermission]);
 

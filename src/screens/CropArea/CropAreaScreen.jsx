@@ -19,14 +19,14 @@ import SpeciesGrid from './SpeciesGrid.jsx';
 export default function CropAreaScreen({ navigation, route }) {
   const { t } = useTranslation();
   const draft = useDraft();
-  const { updateDraft } = useDraftActions();
+  const { submitCropForm, updateDraft } = useDraftActions();
   const [isGridVisible, setIsGridVisible] = useState(draft.cropForm.speciesId === null);
 
   const form = useForm({
     initialValues: draft.cropForm,
     validationSchema: cropFormSchema,
     onSubmit(cropForm) {
-      updateDraft({ cropForm });
+      submitCropForm(cropForm);
       navigation.navigate('Result');
     },
   });

@@ -55,7 +55,7 @@ export default function HomeScreen({ navigation }) {
           <View style={styles.divider} />
           <QuickAction
             icon="time"
-            tone={tones.green}
+            tone={tones.success}
             label={t('history.title')}
             onPress={() => navigation.navigate('History')}
           />

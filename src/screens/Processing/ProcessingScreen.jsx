@@ -7,6 +7,8 @@ import { colors, radii, spacing } from '../../constants/theme.js';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useDraft, useDraftActions } from '../../context/DraftContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
+import { useToast } from '../../context/ToastContext.jsx';
+import { getScanStatus } from '../../domain/draft/getScanStatus.js';
 import { useTemporaryFileCleanup } from '../../hooks/useTemporaryFileCleanup.js';
 import { scanCard } from '../../services/scanCard.js';
 import ScanLine from './ScanLine.jsx';
@@ -17,6 +19,7 @@ export default function ProcessingScreen({ navigation, route }) {
   const adapters = useAdapters();
   const draft = useDraft();
   const { startScanDraft } = useDraftActions();
+  const showToast = useToast();
   const isFocused = useIsFocused();
   const [scan, setScan] = useState(null);
   useTemporaryFileCleanup(uri);
@@ -29,13 +32,20 @@ export default function ProcessingScreen({ navigation, route }) {
 
   const openNextScreen = useEffectEvent(() => {
     const { routes, index } = navigation.getState();
-    if (scan.outcome === 'undecodable') {
+    if (scan.outcome === 'undecodable' && source === 'gallery') {
       navigation.popTo(routes[index - 1].name, { imageError: 'upload.undecodable' });
       return;
     }
     // On a retake, Review is still in the stack.
     const reviewRoute = routes.find(({ name }) => name === 'Review');
-    startScanDraft({ ...scan, source }, reviewRoute && draft);
+    const isWorseRetake =
+      reviewRoute && scan.outcome !== 'read' && getScanStatus(draft) !== 'unread';
+    if (isWorseRetake) {
+      if (scan.imageUri) adapters.files.deleteTemporaryFile(scan.imageUri);
+      showToast('error', t('review.retakeUnread'));
+    } else {
+      startScanDraft({ ...scan, source }, reviewRoute && draft);
+    }
     navigation.reset({ index: 1, routes: [routes[0], reviewRoute ?? { name: 'Review' }] });
   });
 

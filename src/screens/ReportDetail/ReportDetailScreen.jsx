@@ -2,23 +2,24 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
-import Chip from '../../components/Chip.jsx';
 import RecommendationView from '../../components/dose/RecommendationView.jsx';
 import Screen from '../../components/frame/Screen.jsx';
 import ScrollContent from '../../components/frame/ScrollContent.jsx';
 import { useSlipSharing } from '../../components/report/useSlipSharing.jsx';
-import WrappingRow from '../../components/WrappingRow.jsx';
 import { useReports } from '../../context/ReportsContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 import { getTestTime } from '../../domain/report/plots.js';
+import CropSelector from './CropSelector.jsx';
 import ReportActions from './ReportActions.jsx';
 import SoilTestCard from './SoilTestCard.jsx';
 
 function ReportDetail({ report }) {
-  const { t, formatCrop, formatDate } = useTranslation();
+  const { t, formatDate } = useTranslation();
   const { recommendations } = report;
   const [selectedId, setSelectedId] = useState(null);
-  const recommendation = recommendations.find(({ id }) => id === selectedId) ?? recommendations[0];
+  const recommendation =
+    recommendations.find(({ id }) => id === selectedId) ??
+    recommendations[recommendations.length - 1];
   const { shareSlip, isSharing, hiddenSlip } = useSlipSharing(report, recommendation);
   const subtitle = [report.farmerName, formatDate(getTestTime(report))].filter(Boolean).join(' · ');
 
@@ -42,16 +43,7 @@ function ReportDetail({ report }) {
             <ReportActions report={report} recommendation={recommendation} />
           </Card>
           {recommendations.length > 1 && (
-            <WrappingRow role="radiogroup">
-              {recommendations.map(({ id, cropId }) => (
-                <Chip
-                  key={id}
-                  label={formatCrop(cropId)}
-                  isSelected={id === recommendation.id}
-                  onPress={() => setSelectedId(id)}
-                />
-              ))}
-            </WrappingRow>
+            <CropSelector report={report} selected={recommendation} onSelect={setSelectedId} />
           )}
           <RecommendationView soilTest={report} recommendation={recommendation}>
             <SoilTestCard report={report} />

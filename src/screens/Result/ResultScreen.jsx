@@ -6,27 +6,35 @@ import ScrollContent from '../../components/frame/ScrollContent.jsx';
 import Notice from '../../components/Notice.jsx';
 import { useSlipSharing } from '../../components/report/useSlipSharing.jsx';
 import { useDraft, useDraftActions } from '../../context/DraftContext.jsx';
+import { useReports } from '../../context/ReportsContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 import { buildReport } from '../../domain/draft/buildReport.js';
 import { hasUnsavedChanges } from '../../domain/draft/draft.js';
 import SavedActions from './SavedActions.jsx';
+import { useBackToLeaveFlow } from './useBackToLeaveFlow.js';
 import { useSaveReport } from './useSaveReport.js';
 
 export default function ResultScreen({ navigation }) {
   const { t } = useTranslation();
   const draft = useDraft();
   const { updateDraft } = useDraftActions();
-  const { savedReport, recommendationId } = draft;
+  // A restore during this draft can store a newer version than the one that the draft holds.
+  const savedReport = useReports().reports.find(({ id }) => id === draft.reportId) ?? null;
   const isSaved = draft.hasBeenSaved && !hasUnsavedChanges(draft);
 
-  const report = useMemo(() => buildReport(draft, t('field.defaultPlotName')), [draft, t]);
-  const recommendation = report.recommendations.find(({ id }) => id === recommendationId);
+  const report = useMemo(
+    () => buildReport({ ...draft, savedReport }, t('field.defaultPlotName')),
+    [draft, savedReport, t],
+  );
+  const recommendation = report.recommendations.find(({ id }) => id === draft.recommendationId);
   const otherChangedRecommendations = report.recommendations.filter(
     (other) => other !== recommendation && !savedReport.recommendations.includes(other),
   );
 
   const [saveReport, isSaving] = useSaveReport(draft, report);
   const { shareSlip, isSharing, hiddenSlip } = useSlipSharing(savedReport, recommendation);
+
+  useBackToLeaveFlow(isSaved);
 
   const footer = isSaved ? (
     <SavedActions isSharing={isSharing} onShare={shareSlip} />

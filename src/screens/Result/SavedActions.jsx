@@ -8,7 +8,7 @@ export default function SavedActions({ isSharing, onShare }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function openOverHome(routeName) {
+  function resetStackTo(routeName) {
     const [homeRoute] = navigation.getState().routes;
     navigation.reset({ index: 1, routes: [homeRoute, { name: routeName }] });
   }
@@ -29,10 +29,10 @@ export default function SavedActions({ isSharing, onShare }) {
           variant="secondary"
           icon="camera"
           label={t('result.nextCard')}
-          onPress={() => openOverHome('Capture')}
+          onPress={() => resetStackTo('Capture')}
         />
       </WrappingRow>
-      <Button icon="time" label={t('result.goToHistory')} onPress={() => openOverHome('History')} />
+      <Button icon="time" label={t('result.goToHistory')} onPress={() => resetStackTo('History')} />
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useDraftActions } from '../../context/DraftContext.jsx';
 import { useReportStore } from '../../context/ReportsContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
-import { markDraftSaved } from '../../domain/draft/draft.js';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { usePlayback } from '../../hooks/usePlayback.js';
 
@@ -11,13 +10,13 @@ export function useSaveReport(draft, report) {
   const { t } = useTranslation();
   const store = useReportStore();
   const showToast = useToast();
-  const { updateDraft } = useDraftActions();
+  const { markSaved } = useDraftActions();
   const { playGuidance } = usePlayback();
 
   return useExclusiveAction(async () => {
     try {
       const savedReport = await store.saveReport(report, draft.temporaryImageUri);
-      updateDraft(markDraftSaved(draft, savedReport));
+      markSaved(draft, savedReport);
       if (draft.temporaryImageUri && !savedReport.imageUri)
         showToast('error', t('result.savedWithoutPhoto'));
       else showToast('success', t('result.saved'));

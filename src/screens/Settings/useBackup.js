@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useReportStore } from '../../context/ReportsContext.jsx';
@@ -13,6 +14,7 @@ import { BackupError, createBackup, readBackup } from '../../services/backup.js'
  */
 export function useBackup() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { files } = useAdapters();
   const store = useReportStore();
   const showToast = useToast();
@@ -22,7 +24,7 @@ export function useBackup() {
   const [error, setError] = useState(null);
   const [restorePlan, setRestorePlan] = useState(null);
 
-  const showProgress = (share) => setPercent(Math.round(share * 100));
+  const showProgress = (fraction) => setPercent(Math.round(fraction * 100));
 
   const [runStep, isRunning] = useExclusiveAction(async (name, step) => {
     setStepName(name);
@@ -33,17 +35,21 @@ export function useBackup() {
     } catch (cause) {
       const key =
         cause instanceof BackupError ? `backup.refused.${cause.reason}` : `backup.${name}.failed`;
-      setError({ key, values: { number: cause.reportNumber } });
+      const values = { number: cause.reportNumber };
+      if (navigation.isFocused()) setError({ key, values });
+      else showToast('error', t(key, values));
     }
   });
 
   async function shareBackup() {
     await store.waitUntilLoaded();
-    const { reports } = store.getState();
+    const { reports, unreadableCount } = store.getState();
     if (reports.length === 0) {
       setError({ key: 'backup.empty' });
       return;
     }
+    if (unreadableCount > 0)
+      setError({ key: 'backup.omitted', values: { count: unreadableCount } });
     const { fileName, text } = await createBackup(reports, showProgress);
     await shareFile(() => files.writeExport(fileName, text), 'application/json');
   }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import Card from '../../components/Card.jsx';
-import ListContent from '../../components/frame/ListContent.jsx';
 import Icon from '../../components/Icon.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import OptionRow from '../../components/OptionRow.jsx';
-import Sheet from '../../components/Sheet.jsx';
+import SelectionSheet from '../../components/SelectionSheet.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 
 export default function PlotSelector({ plots, selectedPlot, onSelect }) {
@@ -34,19 +33,19 @@ export default function PlotSelector({ plots, selectedPlot, onSelect }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('trends.choosePlot')} onClose={() => setIsOpen(false)}>
-          <ListContent
-            data={plots}
-            initialNumToRender={8}
-            renderItem={({ item }) => (
-              <OptionRow
-                {...getRowProps(item)}
-                isSelected={item === selectedPlot}
-                onPress={() => selectPlot(item)}
-              />
-            )}
-          />
-        </Sheet>
+        <SelectionSheet
+          title={t('trends.choosePlot')}
+          onClose={() => setIsOpen(false)}
+          data={plots}
+
+          renderItem={({ item }) => (
+            <OptionRow
+              {...getRowProps(item)}
+              isSelected={item === selectedPlot}
+              onPress={() => selectPlot(item)}
+            />
+          )}
+        />
       )}
     </Card>
   );

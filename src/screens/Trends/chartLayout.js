@@ -7,8 +7,8 @@ export const CHART_HEIGHT = BAND_HEIGHT * BAND_RATINGS.length;
 
 const SIDE_MARGIN = 24;
 const MIN_POINT_GAP = 12;
-/** The share of the high band above the largest value, which its label needs. */
-const HEADROOM_SHARE = 0.45;
+/** The fraction of the high band above the largest value, which its label needs. */
+const HEADROOM_FRACTION = 0.45;
 const EDGE_INSET = 6;
 const LABEL_GAP = 6;
 
@@ -22,9 +22,9 @@ export function getXPositions(times, width) {
   const gap = Math.min(MIN_POINT_GAP, usableWidth / lastIndex);
   let previousX = -Infinity;
   return times.map((time, index) => {
-    const share = duration === 0 ? index / lastIndex : (time - times[0]) / duration;
+    const fraction = duration === 0 ? index / lastIndex : (time - times[0]) / duration;
     previousX = clamp(
-      share * usableWidth,
+      fraction * usableWidth,
       previousX + gap,
       usableWidth - (lastIndex - index) * gap,
     );
@@ -41,7 +41,7 @@ function createYScale(nutrientId, points) {
     range?.max ?? 0,
   ]);
   const highSpan =
-    Math.max(mediumMax - mediumMin, Math.max(...values) - mediumMax) / (1 - HEADROOM_SHARE);
+    Math.max(mediumMax - mediumMin, Math.max(...values) - mediumMax) / (1 - HEADROOM_FRACTION);
   return function getY(value) {
     if (value > mediumMax) return BAND_HEIGHT * (1 - (value - mediumMax) / highSpan);
     if (value >= mediumMin)

@@ -31,10 +31,10 @@ defineScreenshots('capture', async ({ app, page, capture }) => {
 
 const CAMERA_FAULTS = {
   undetermined: ({ camera }) => {
-    camera.getPermission = camera.requestPermission = async () => 'undetermined';
+    camera.getPermission = async () => 'undetermined';
   },
   denied: ({ camera }) => {
-    camera.getPermission = async () => 'denied';
+    camera.getPermission = camera.requestPermission = async () => 'denied';
   },
   failed: () => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Simulated failure'));
