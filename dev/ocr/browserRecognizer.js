@@ -1,4 +1,4 @@
-import { WORKING_SIDE } from './prepareImage.js';
+import { getWorkingSize } from './prepareImage.js';
 import { createOcrWorker, recognizeImage } from './recognizeImage.js';
 
 /** The URL path at which the preview serves the output of `copyOcrAssets`. */
@@ -21,9 +21,7 @@ async function decodeImage(uri) {
   image.src = uri;
   await image.decode();
 
-  const scale = WORKING_SIDE / Math.max(image.naturalWidth, image.naturalHeight);
-  const width = Math.round(image.naturalWidth * scale);
-  const height = Math.round(image.naturalHeight * scale);
+  const { width, height } = getWorkingSize(image.naturalWidth, image.naturalHeight);
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, width, height);

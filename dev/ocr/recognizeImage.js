@@ -31,6 +31,8 @@ function encodePgm({ pixels, width, height }) {
 /** Recognizes `{ data, width, height }` RGBA pixels and returns a result in ML Kit's shape. */
 export async function recognizeImage(worker, rgbaImage) {
   const image = prepareImage(rgbaImage);
-  const { data } = await worker.recognize(encodePgm(image), { rotateAuto: true }, { blocks: true });
+  if (!image) return { text: '', blocks: [] };
+
+  const { data } = await worker.recognize(encodePgm(image), {}, { text: false, blocks: true });
   return mapRecognitionResult(data);
 }

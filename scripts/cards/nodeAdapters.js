@@ -6,18 +6,16 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { LANGUAGE_DATA_PATH } from '../../dev/ocr/copyOcrAssets.js';
-import { WORKING_SIDE } from '../../dev/ocr/prepareImage.js';
+import { getWorkingSize } from '../../dev/ocr/prepareImage.js';
 import { createOcrWorker, recognizeImage } from '../../dev/ocr/recognizeImage.js';
 
 function createRecognizer(worker) {
   return {
     async recognize(uri) {
-      const { data, info } = await sharp(uri)
-        .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside' })
-        .ensureAlpha()
-        .raw()
-        .toBuffer({ resolveWithObject: true });
-      return recognizeImage(worker, { data, width: info.width, height: info.height });
+      const metadata = await sharp(uri).metadata();
+      const size = getWorkingSize(metadata.width, metadata.height);
+      const data = await sharp(uri).resize(size).ensureAlpha().raw().toBuffer();
+      return recognizeImage(worker, { data, ...size });
     },
   };
 }

@@ -67,7 +67,7 @@ export const SOIL_PARAMETERS = {
   p: {
     symbol: 'P₂O₅',
     unit: 'kg/ha',
-    names: ['phosphorus', 'phosphorous', 'phosphate', 'ರಂಜಕ'],
+    names: ['phosphorus', 'phosphate', 'ರಂಜಕ'],
     element: 'P',
     min: 0,
     max: 500,

@@ -1,3 +1,5 @@
+import { findUprightRotation } from '../domain/card/findUprightRotation.js';
+import { mergeReadings, needsSecondReading } from '../domain/card/mergeReadings.js';
 import { EMPTY_READING, parseCard } from '../domain/card/parseCard.js';
 import { createScanImages } from './scanImages.js';
 import { withTimeout } from './withTimeout.js';
@@ -20,7 +22,8 @@ function countParameters({ fields, unreadReasons }) {
   return Object.values(fields).filter(Boolean).length + Object.keys(unreadReasons).length;
 }
 
-async function readImage(uri, recognizer, images) {
+/** Resolves the recognizer's result, or null when it fails. */
+async function recognizeImage(uri, recognizer, images) {
   // Recognition cannot be cancelled, so the call of an abandoned scan may still be running.
   const previousCall = lastCallByRecognizer.get(recognizer);
   if (previousCall) await withTimeout(previousCall, PREVIOUS_CALL_TIMEOUT_MS).catch(ignoreError);
@@ -29,29 +32,42 @@ async function readImage(uri, recognizer, images) {
   try {
     const call = recognizer.recognize(uri);
     lastCallByRecognizer.set(recognizer, call);
-    return parseCard(await call);
+    return await call;
   } catch {
-    return EMPTY_READING;
+    return null;
   }
 }
 
-/** Calls `onProgress` with each scan result that improves on the previous one. */
+/** Resolves the best scan among the rotations, and passes each improvement to `onProgress`. */
 async function readRotations(sourceUri, recognizer, images, onProgress) {
   const baseUri = await images.encodeForRecognition(sourceUri, 0);
-  let imageUri = await images.encodeForStorage(baseUri, 0);
-  onProgress({ outcome: 'unread', imageUri, reading: EMPTY_READING });
+  const unreadUri = await images.encodeForStorage(baseUri, 0);
+  let scan = { outcome: 'unread', imageUri: unreadUri, reading: EMPTY_READING };
+  onProgress(scan);
 
-  let bestCount = 0;
   for (const rotation of ROTATIONS) {
     const uri = rotation === 0 ? baseUri : await images.encodeForRecognition(baseUri, rotation);
-    const reading = await readImage(uri, recognizer, images);
-    if (countParameters(reading) <= bestCount) continue;
+    const result = await recognizeImage(uri, recognizer, images);
+    const reading = parseCard(result);
+    if (countParameters(reading) <= countParameters(scan.reading)) continue;
 
-    bestCount = countParameters(reading);
-    if (rotation !== 0) imageUri = await images.encodeForStorage(baseUri, rotation);
-    onProgress({ outcome: 'read', imageUri, reading });
-    if (bestCount >= SUFFICIENT_PARAMETER_COUNT) return;
+    const uprightRotation = (rotation + findUprightRotation(result)) % 360;
+    const imageUri =
+      uprightRotation === 0 ? unreadUri : await images.encodeForStorage(baseUri, uprightRotation);
+    scan = { outcome: 'read', imageUri, reading };
+    onProgress(scan);
+    if (countParameters(reading) >= SUFFICIENT_PARAMETER_COUNT) break;
   }
+  return scan;
+}
+
+/** The stored image has another size and quality, so its recognition makes other mistakes. */
+async function readAndVerify(sourceUri, recognizer, images, onProgress) {
+  const scan = await readRotations(sourceUri, recognizer, images, onProgress);
+  if (scan.outcome !== 'read' || !needsSecondReading(scan.reading)) return;
+
+  const secondReading = parseCard(await recognizeImage(scan.imageUri, recognizer, images));
+  onProgress({ ...scan, reading: mergeReadings(scan.reading, secondReading) });
 }
 
 function waitForAbort(signal) {
@@ -68,7 +84,7 @@ export async function scanCard(sourceUri, { recognizer, imageProcessor, files },
 
   const images = createScanImages({ imageProcessor, files });
   let bestScan = { outcome: 'undecodable', imageUri: null, reading: EMPTY_READING };
-  const work = readRotations(sourceUri, recognizer, images, (scan) => {
+  const work = readAndVerify(sourceUri, recognizer, images, (scan) => {
     bestScan = scan;
   });
   // After a timeout or a failed transform, the best result so far is the outcome.

@@ -32,7 +32,7 @@ function selectEntries(entries, parameterId) {
   const selected = candidates.filter(({ rank }) => rank === topRank);
   const printedTexts = new Set(selected.map(({ quantity }) => quantity?.text));
   if (printedTexts.size <= 1) return selected;
-  return selected.map((entry) => ({ ...entry, doubts: [...entry.doubts, 'multipleValues'] }));
+  return selected.map((entry) => ({ ...entry, doubts: [...entry.doubts, 'misalignedValue'] }));
 }
 
 /**

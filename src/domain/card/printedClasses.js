@@ -4,15 +4,21 @@ import { getRangeRating } from '../soil/rating.js';
 /** Parameter ids in card order. */
 export const PARAMETER_IDS = Object.keys(SOIL_PARAMETERS);
 
-/** Returns the ranges that an LRI card can print for a parameter, lowest first. */
-export function listClasses(parameterId) {
-  const limits = [null, ...SOIL_PARAMETERS[parameterId].classLimits, null];
+function createClasses({ classLimits }) {
+  const limits = [null, ...classLimits, null];
   return limits.slice(1).map((max, index) => ({ min: limits[index], max }));
 }
 
+/** The ranges that an LRI card can print, by parameter id, lowest first. */
+export const PRINTED_CLASSES = Object.fromEntries(
+  PARAMETER_IDS.map((id) => [id, createClasses(SOIL_PARAMETERS[id])]),
+);
+
 export function isPrintedClass(parameterId, range) {
   if (!range) return false;
-  return listClasses(parameterId).some(({ min, max }) => min === range.min && max === range.max);
+  return PRINTED_CLASSES[parameterId].some(
+    ({ min, max }) => min === range.min && max === range.max,
+  );
 }
 
 export function findClassOwners(range) {

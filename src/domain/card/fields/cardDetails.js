@@ -1,8 +1,7 @@
 import { isValidIsoDate } from '../../dates.js';
 import { sortBy } from '../collections.js';
-import { findNearLine } from '../page/geometry.js';
+import { findNearLine, MAX_LINE_OFFSET } from '../page/geometry.js';
 
-const MAX_LINE_OFFSET = 0.7;
 const MAX_VALUE_GAP = 20;
 
 /** In order of preference. */
@@ -17,7 +16,7 @@ const YEAR_FIRST_DATE = /^(20\d\d)[-/.](\d\d)[-/.](\d\d)(?!\d)/;
 const DAY_FIRST_DATE =
   /^(\d\d?)(?:st|nd|rd|th)?[-/. ]+(\d\d?|[a-z]{3,9})[-/., ]+(?:20)?(\d\d)(?!\w)/i;
 
-const CARD_NUMBER_LABEL = /(?:card|shc) (?:number|no|id)\b|ಕಾರ್ಡ್ ಸಂಖ್ಯೆ/i;
+const CARD_NUMBER_LABEL = /(?:health card|^card|shc) (?:number|no|id)\b|ಕಾರ್ಡ್ ಸಂಖ್ಯೆ/i;
 /** Runs to the last `No`, to cover `Survey No., Khasra No./ Dag No.`. */
 const SURVEY_NUMBER_LABEL =
   /\b(?:survey|sy)\b(?:[ .,/]*(?:khasra|dag|hissa|number|no)\b)+|(?:ಸರ್ವೆ|ಸರ್ವೇ)\D*(?:ಸಂಖ್ಯೆ|ನಂಬರ್|ನಂ)/i;

@@ -2,7 +2,6 @@ import { findMinBy } from '../collections.js';
 
 /** Each is below `CONFIDENCE_THRESHOLD`. A field reports its doubt with the lowest confidence. */
 const CONFIDENCE_BY_DOUBT = {
-  multipleValues: 0.3,
   implausibleValue: 0.35,
   ratingConflict: 0.4,
   ratingOnly: 0.45,

@@ -3,7 +3,6 @@ import { getComparisonValue } from '../../soil/rating.js';
 import { isPrintedClass } from '../printedClasses.js';
 import { assessDoubts } from './doubts.js';
 import { findPrintedStatus } from './ratingWord.js';
-import { hasUsableUnit } from './readField.js';
 import { readMeasurement } from './readMeasurement.js';
 
 function getStatus(parameterId, { value, range }) {
@@ -25,7 +24,7 @@ export function readExtra(entry) {
     return { status, confidence };
   };
   const printedStatus = findPrintedStatus(entry);
-  const measurement = hasUsableUnit(entry) ? readMeasurement(entry) : null;
+  const measurement = readMeasurement(entry);
   if (!measurement) return printedStatus && createExtra(printedStatus, ['ratingOnly'], false);
 
   const status = getStatus(entry.label.parameterId, measurement);

@@ -4,12 +4,6 @@ import { assessDoubts } from './doubts.js';
 import { findPrintedRating } from './ratingWord.js';
 import { readMeasurement } from './readMeasurement.js';
 
-/** Returns whether the entry's unit is absent, the parameter's own, or convertible to it. */
-export function hasUsableUnit({ label, unit }) {
-  const expectedUnit = SOIL_PARAMETERS[label.parameterId].unit;
-  return unit === null || unit === expectedUnit || (unit === 'kg/acre' && expectedUnit === 'kg/ha');
-}
-
 function createField(entry, { value, range, doubts }, rating) {
   const printedRating = findPrintedRating(entry);
   const conflicts = printedRating && printedRating !== rating ? ['ratingConflict'] : [];
@@ -28,12 +22,21 @@ function createField(entry, { value, range, doubts }, rating) {
   };
 }
 
+function readConvertedMeasurement(entry) {
+  const printed = readMeasurement(entry);
+  // A doubtful value under a doubtful label is a guess.
+  if (!printed || (printed.doubts.length > 0 && entry.doubts.includes('weakLabel'))) return null;
+
+  const measurement = convertUnits(entry, printed);
+  const highestValue = measurement.value ?? measurement.range.max ?? measurement.range.min;
+  return highestValue <= SOIL_PARAMETERS[entry.label.parameterId].max ? measurement : null;
+}
+
 /** Returns the field of pH or of a main nutrient, or null when its entry gives none. */
 export function readField(entry) {
   const { parameterId } = entry.label;
-  const printed = hasUsableUnit(entry) ? readMeasurement(entry) : null;
-  if (printed) {
-    const measurement = convertUnits(entry, printed);
+  const measurement = readConvertedMeasurement(entry);
+  if (measurement) {
     const rating = parameterId === 'ph' ? null : rateMeasurement(parameterId, measurement);
     return createField(entry, measurement, rating);
   }

@@ -1,6 +1,7 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
 import { getRating } from '../../soil/rating.js';
 import { getMedian, isMajority } from '../collections.js';
+import { hasToken } from '../tokens/tokenize.js';
 import { findPrintedRating } from './ratingWord.js';
 
 const INTEGER = /^\d+$/;
@@ -11,10 +12,12 @@ const DIGIT_GROUP = /,\d{3}$/;
 
 const FRACTIONAL_IDS = ['oc', 'ph'];
 const MIN_PEER_COUNT = 2;
+const MAX_USUAL_DECIMAL_COUNT = 2;
 
+/** A zero stands for a test that was not done. */
 function isValid(parameterId, value) {
   const { min = 0, max = Infinity } = SOIL_PARAMETERS[parameterId];
-  return value >= min && value <= max;
+  return value > 0 && value >= min && value <= max;
 }
 
 function isTypical(parameterId, value) {
@@ -44,14 +47,20 @@ function restoreDecimalPoint(entry) {
 function lacksDecimals(entry) {
   const { parameterId } = entry.label;
   if (FRACTIONAL_IDS.includes(parameterId)) return true;
-  if (entry.tokens.some((token) => token.type === 'rating')) return false;
+  if (hasToken(entry, 'rating')) return false;
 
   const { unit } = SOIL_PARAMETERS[parameterId];
   const peers = entry.peers.filter(({ label }) => SOIL_PARAMETERS[label.parameterId].unit === unit);
   return peers.length >= MIN_PEER_COUNT && isMajority(peers, countDecimals);
 }
 
-/** Matches either half of `200 63`. */
+/** A third decimal that no other row has is probably a table rule or a doubled digit. */
+function hasExtraDecimal(entry) {
+  const isLong = (other) => countDecimals(other) > MAX_USUAL_DECIMAL_COUNT;
+  return isLong(entry) && !entry.peers.some(isLong);
+}
+
+/** Matches either part of `1 20.5`. */
 function isSplitNumber({ cell, index, text }, peers) {
   return [cell.tokens[index - 1], cell.tokens[index + 1]].some(
     (neighbour) =>
@@ -81,7 +90,8 @@ export function readNumber(entry) {
     if (!isValid(parameterId, value)) return null;
     if (!DIGIT_GROUP.test(text)) return createNumber(value, 'implausibleValue');
   }
-  if ((isInteger && lacksDecimals(entry)) || isSplitNumber(entry.quantity, entry.peers)) {
+  const isSuspect = isInteger ? lacksDecimals(entry) : hasExtraDecimal(entry);
+  if (isSuspect || isSplitNumber(entry.quantity, entry.peers)) {
     return createNumber(value, 'implausibleValue');
   }
   return isRepaired ? createNumber(value, 'repairedValue') : createNumber(value);

@@ -1,8 +1,12 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
-import { isWithinEditDistance } from '../editDistance.js';
-import { findClassOwners, hasKnownBounds, isPrintedClass, listClasses } from '../printedClasses.js';
+import {
+  findClassOwners,
+  hasKnownBounds,
+  isPrintedClass,
+  PRINTED_CLASSES,
+} from '../printedClasses.js';
+import { getDigits, isWithinEditDistance } from '../strings.js';
 
-const NON_DIGIT = /\D/g;
 /** With fewer digits, one wrong digit leaves too little to identify a class. */
 const MIN_DIGIT_COUNT_FOR_EDIT = 5;
 const PRINTED_DECIMAL_COUNTS = [0, 1, 2];
@@ -18,7 +22,7 @@ function listSpellings(bound) {
     .filter(
       (text) => Number(text) === bound && (bound < MAX_PADDED_BOUND || text === String(bound)),
     )
-    .map((text) => text.replace(NON_DIGIT, ''));
+    .map(getDigits);
 }
 
 function hasDigits({ min, max }, digits, maxDistance) {
@@ -37,8 +41,8 @@ function hasSameSign(printedClass, range) {
 
 /** Returns the only class that has the digits of `quantity`, as `2357` has those of 23-57. */
 export function repairClass(parameterId, { text, range }) {
-  const digits = text.replace(NON_DIGIT, '');
-  const classes = listClasses(parameterId).filter((candidate) => hasSameSign(candidate, range));
+  const digits = getDigits(text);
+  const classes = PRINTED_CLASSES[parameterId].filter((candidate) => hasSameSign(candidate, range));
   const maxDistances = digits.length < MIN_DIGIT_COUNT_FOR_EDIT ? [0] : [0, 1];
   for (const maxDistance of maxDistances) {
     const matches = classes.filter((candidate) => hasDigits(candidate, digits, maxDistance));
@@ -78,6 +82,6 @@ export function readRange(parameterId, quantity) {
 
   const belongsToOtherRow = findClassOwners(range).length > 0;
   if (belongsToOtherRow) return null;
-  const unknownRange = isValid ? { value: null, range, doubts: ['implausibleValue'] } : null;
+  const unknownRange = isValid ? { value: null, range, doubts: ['repairedValue'] } : null;
   return repairClass(parameterId, quantity) ?? unknownRange;
 }

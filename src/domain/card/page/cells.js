@@ -1,40 +1,41 @@
 import { getMedian, sortBy } from '../collections.js';
-import { normalizeText, tokenizeText } from '../tokens/tokenize.js';
+import { hasToken, normalizeText, tokenizeText } from '../tokens/tokenize.js';
 import { getBounds } from './geometry.js';
 
-/** Returns the x of character `index` in the text of `words`, joined by single spaces. */
-function getCharacterX(words, index) {
+/** Returns the x of character `index` in the text of a phrase. */
+function getCharacterX({ words, wordTexts }, index) {
   let wordIndex = 0;
   let offset = index;
-  while (offset > words[wordIndex].text.length) {
-    offset -= words[wordIndex].text.length + 1;
+  while (offset > wordTexts[wordIndex].length) {
+    offset -= wordTexts[wordIndex].length + 1;
     wordIndex += 1;
   }
-  const { text, left, right } = words[wordIndex];
-  return left + ((right - left) * offset) / Math.max(1, text.length);
+  const { left, right } = words[wordIndex];
+  return left + ((right - left) * offset) / Math.max(1, wordTexts[wordIndex].length);
 }
 
-function tokenizePhrase(phrase) {
-  const words = phrase.map((word) => ({ ...word, text: normalizeText(word.text) }));
-  const text = words.map((word) => word.text).join(' ');
-  return { words, text, tokens: tokenizeText(text) };
+function tokenizePhrase(words) {
+  const wordTexts = words.map((word) => normalizeText(word.text));
+  const text = wordTexts.join(' ');
+  return { words, wordTexts, text, tokens: tokenizeText(text) };
 }
 
 /** Small print can outnumber the words of the table, so the labels set the scale. */
 function measureLabelHeight(phrases) {
-  const labelPhrases = phrases.filter(({ tokens }) => tokens.some(({ type }) => type === 'label'));
+  const labelPhrases = phrases.filter((phrase) => hasToken(phrase, 'label'));
   return getMedian(labelPhrases.flatMap(({ words }) => words.map((word) => word.height))) ?? 1;
 }
 
-function createCell({ words, text, tokens }, textHeight) {
+function createCell(phrase, textHeight) {
+  const { words, text, tokens } = phrase;
   const { left, right } = getBounds(words);
   const y = getMedian(words.map((word) => word.y)) / textHeight;
   const cell = { text, left: left / textHeight, right: right / textHeight, y };
   cell.tokens = tokens.map((token, index) => ({
     cell,
     index,
-    left: getCharacterX(words, token.start) / textHeight,
-    right: getCharacterX(words, token.start + token.text.length) / textHeight,
+    left: getCharacterX(phrase, token.start) / textHeight,
+    right: getCharacterX(phrase, token.start + token.text.length) / textHeight,
     y,
     ...token,
   }));

@@ -19,9 +19,13 @@ const BINS_PER_TEXT_HEIGHT = 6;
 /** The profile wraps around, so that its size does not depend on the coordinates. */
 const BIN_MASK = 4095;
 
-function getMedianAngle(words) {
-  const medianWidth = getMedian(words.map((word) => word.width));
-  const angles = words.filter((word) => word.width >= medianWidth).map((word) => word.angle);
+/** Returns the median clockwise angle of the wider words in radians, or null if none has one. */
+export function findTextAngle(words) {
+  const angledWords = words.filter((word) => word.angle !== null);
+  if (angledWords.length === 0) return null;
+
+  const medianWidth = getMedian(angledWords.map((word) => word.width));
+  const angles = angledWords.filter((word) => word.width >= medianWidth).map((word) => word.angle);
   return Math.atan2(getMedian(angles.map(Math.sin)), getMedian(angles.map(Math.cos)));
 }
 
@@ -44,11 +48,11 @@ function getRowY({ x, y, relativeX }, slope, divergence) {
 }
 
 /** Counts the pairs of words that share a row, with more weight for a closer pair. */
-function scoreAlignment(centres, slope, divergence) {
-  const profile = new Uint16Array(BIN_MASK + 1);
+function scoreAlignment(centres, slope, divergence, profile) {
+  profile.fill(0);
   let score = 0;
   for (const centre of centres) {
-    const bin = Math.round(getRowY(centre, slope, divergence) * BINS_PER_TEXT_HEIGHT);
+    const bin = Math.floor(getRowY(centre, slope, divergence) * BINS_PER_TEXT_HEIGHT) & BIN_MASK;
     for (let index = bin - 1; index <= bin + 1; index += 1) {
       score += profile[index & BIN_MASK];
       profile[index & BIN_MASK] += 1;
@@ -58,10 +62,11 @@ function scoreAlignment(centres, slope, divergence) {
 }
 
 function fitRows(centres, slopes) {
-  const fitSlope = (divergence) =>
-    findMinBy(slopes, (slope) => -scoreAlignment(centres, slope, divergence));
+  const profile = new Uint16Array(BIN_MASK + 1);
+  const getCost = (slope, divergence) => -scoreAlignment(centres, slope, divergence, profile);
+  const fitSlope = (divergence) => findMinBy(slopes, (slope) => getCost(slope, divergence));
   const fitDivergence = (slope) =>
-    findMinBy(DIVERGENCES, (divergence) => -scoreAlignment(centres, slope, divergence));
+    findMinBy(DIVERGENCES, (divergence) => getCost(slope, divergence));
 
   const slope = fitSlope(fitDivergence(fitSlope(0)));
   return { slope, divergence: fitDivergence(slope) };
@@ -73,10 +78,9 @@ function fitRows(centres, slopes) {
  */
 export function deskewWords(words) {
   const textHeight = getMedian(words.map((word) => word.height));
-  const angledWords = words.filter((word) => word.angle !== null);
-  const hasAngles = angledWords.length > 0;
-  const centres = normalizeCentres(words, hasAngles ? getMedianAngle(angledWords) : 0, textHeight);
-  const { slope, divergence } = fitRows(centres, hasAngles ? RESIDUAL_SLOPES : UNKNOWN_SLOPES);
+  const angle = findTextAngle(words);
+  const centres = normalizeCentres(words, angle ?? 0, textHeight);
+  const { slope, divergence } = fitRows(centres, angle === null ? UNKNOWN_SLOPES : RESIDUAL_SLOPES);
 
   return words.map(({ text, width, height }, index) => ({
     text,

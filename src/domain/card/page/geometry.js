@@ -1,5 +1,8 @@
 /** A box is `{ left, right, y }`, where `y` is its vertical centre and grows downwards. */
 
+/** Boxes whose `y` differ by less than this many text heights are on one line. */
+export const MAX_LINE_OFFSET = 0.6;
+
 /** Returns the horizontal distance between two boxes, which is 0 when they overlap. */
 export function getHorizontalGap(first, second) {
   return Math.max(0, first.left - second.right, second.left - first.right);

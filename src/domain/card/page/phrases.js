@@ -1,4 +1,4 @@
-import { findMinBy, sortBy } from '../collections.js';
+import { findMinBy, getLast, sortBy } from '../collections.js';
 import { findNearLine } from './geometry.js';
 
 /** Distances are in heights of the two words. */
@@ -8,6 +8,7 @@ const MAX_BASELINE_OFFSET = 0.5;
 function isNextWord(previous, word) {
   const height = Math.max(1, (previous.height + word.height) / 2);
   return (
+    previous.left < word.left &&
     word.left - previous.right <= MAX_WORD_GAP * height &&
     Math.abs(word.y - previous.y) <= MAX_BASELINE_OFFSET * height
   );
@@ -16,17 +17,19 @@ function isNextWord(previous, word) {
 /** Groups deskewed words into phrases: runs on one line that only spaces separate. */
 export function groupPhrases(words) {
   const wordsByY = sortBy(words, (word) => word.y);
-  const phraseByLastWord = new Map();
+  const phrases = [];
+  const phraseByWord = new Map();
+  const endsPhrase = (word) => phraseByWord.has(word) && getLast(phraseByWord.get(word)) === word;
 
   for (const word of sortBy(wordsByY, ({ left }) => left)) {
     const neighbours = findNearLine(wordsByY, word, Math.max(1, word.height)).filter(
-      (other) => isNextWord(other, word) && phraseByLastWord.has(other),
+      (other) => isNextWord(other, word) && endsPhrase(other),
     );
     const previous = findMinBy(neighbours, (other) => Math.abs(other.y - word.y));
-    const phrase = phraseByLastWord.get(previous) ?? [];
-    phraseByLastWord.delete(previous);
+    const phrase = previous ? phraseByWord.get(previous) : [];
+    if (!previous) phrases.push(phrase);
     phrase.push(word);
-    phraseByLastWord.set(word, phrase);
+    phraseByWord.set(word, phrase);
   }
-  return [...phraseByLastWord.values()];
+  return phrases;
 }

@@ -58,10 +58,11 @@ function splitIntoWords(text, box) {
 
 function extractLineWords(line) {
   const elements = getChildren(line, 'elements').filter(getText);
-  const words = elements.flatMap((element) => {
+  const words = [];
+  for (const element of elements) {
     const box = measureBox(element);
-    return box ? [{ text: getText(element), ...box }] : [];
-  });
+    if (box) words.push({ text: getText(element), ...box });
+  }
   if (words.length > 0 && words.length === elements.length) return words;
 
   const lineBox = measureBox(line);

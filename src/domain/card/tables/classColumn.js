@@ -1,5 +1,5 @@
 import { getLast, isMajority } from '../collections.js';
-import { findNearLine, getHorizontalGap } from '../page/geometry.js';
+import { findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
 import {
   findClassOwners,
   isAbnormalClass,
@@ -8,7 +8,6 @@ import {
 } from '../printedClasses.js';
 
 const MAX_CLASS_PITCH = 8;
-const MAX_LINE_OFFSET = 0.6;
 const MIN_LABELLED_COUNT = 2;
 const MIN_UNLABELLED_COUNT = 5;
 
@@ -38,10 +37,8 @@ function groupClassColumns(cells) {
 function assignParameters(column, labelledIds) {
   const rows = [];
   for (const quantity of column) {
-    const lastIndex = PARAMETER_IDS.indexOf(getLast(rows)?.parameterId);
-    const owners = findClassOwners(quantity.range).filter(
-      (id) => PARAMETER_IDS.indexOf(id) > lastIndex,
-    );
+    const laterIds = PARAMETER_IDS.slice(PARAMETER_IDS.indexOf(getLast(rows)?.parameterId) + 1);
+    const owners = laterIds.filter((id) => isPrintedClass(id, quantity.range));
     if (owners.length === 0) continue;
     const parameterId = owners.find((id) => id === labelledIds.get(quantity)) ?? owners[0];
     rows.push({ parameterId, quantity, isAmbiguous: owners.length > 1 });

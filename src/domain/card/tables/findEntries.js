@@ -1,5 +1,6 @@
+import { hasToken } from '../tokens/tokenize.js';
 import { findHeaders } from './headers.js';
-import { findLabels } from './labels.js';
+import { findLabels, isName } from './labels.js';
 import { buildRows, groupLabelColumns } from './rows.js';
 import { findPageTopic, findTableTopic, hasSoilEvidence } from './soilEvidence.js';
 import { readStackedValues } from './stackedValues.js';
@@ -8,18 +9,18 @@ import { readValueColumn } from './valueColumn.js';
 
 /** One number under one label can be chance. */
 const MIN_STACKED_VALUE_COUNT = 2;
-/** This many different parameters on a page confirm a bare symbol or a misspelled name. */
+/** This many different parameters confirm a bare symbol or a misspelled name. */
 const MIN_CONFIRMING_PARAMETER_COUNT = 3;
 /** Exceeds the number of values that any table has. */
 const SOIL_EVIDENCE_RANK = 100;
 
 const hasValue = (entry) => entry.quantity !== null;
-const hasRating = (entry) => entry.tokens.some((token) => token.type === 'rating');
+const hasRating = (entry) => hasToken(entry, 'rating');
 const countValues = (entries) => entries.filter(hasValue).length;
 
 /** Reads each label's value from its right or from below, whichever serves more of its table. */
 function readTables(page) {
-  const rowTables = groupLabelColumns(page.labels)
+  const rowTables = groupLabelColumns(page)
     .map((labelColumn) => buildRows(labelColumn, page))
     .map((rows) => readValueColumn(rows, findHeaders(rows, page.cells)));
   const rowLabels = new Set(
@@ -40,6 +41,21 @@ function readTables(page) {
   return [...stackedTables, ...otherTables];
 }
 
+/** A table without evidence of its own must have a clear layout, and a topic or a printed name. */
+function isResultTable(entries, topic) {
+  if (topic === 'advice') return false;
+  if (hasSoilEvidence(entries)) return true;
+
+  const hasClearValue = entries.some((entry) => hasValue(entry) && entry.doubts.length === 0);
+  return hasClearValue && (topic === 'soil' || entries.some(({ label }) => isName(label)));
+}
+
+function isLabelConfirmed({ label, quantity, unit }, entries, pageParameterCount) {
+  if (!label.isWeak || entries.length >= MIN_CONFIRMING_PARAMETER_COUNT) return true;
+  const isMeasurement = unit !== null || quantity?.cell === label.cell;
+  return isMeasurement && pageParameterCount >= MIN_CONFIRMING_PARAMETER_COUNT;
+}
+
 function rankTable(entries) {
   const valueCount = countValues(entries);
   return valueCount > 0 && hasSoilEvidence(entries) ? SOIL_EVIDENCE_RANK + valueCount : valueCount;
@@ -58,18 +74,15 @@ export function findEntries(cells) {
     .filter((entries) => entries.some(hasValue) || entries.some(hasRating))
     .map((entries) => addUnits(entries, cells));
   const pageTopic = findPageTopic(tables, cells);
-  const parameterIds = new Set(tables.flat().map(({ label }) => label.parameterId));
-  const hasManyParameters = parameterIds.size >= MIN_CONFIRMING_PARAMETER_COUNT;
+  const parameterCount = new Set(tables.flat().map(({ label }) => label.parameterId)).size;
 
   return tables.flatMap((entries) => {
     const topic = findTableTopic(entries, cells) ?? pageTopic;
-    const isSoilTest = topic === 'soil';
-    if (topic === 'advice' || (!isSoilTest && entries.every(({ label }) => label.isWeak)))
-      return [];
+    if (!isResultTable(entries, topic)) return [];
 
     const rank = rankTable(entries);
     return entries.map((entry) => {
-      const isConfirmed = isSoilTest && (hasManyParameters || !entry.label.isWeak);
+      const isConfirmed = topic === 'soil' && isLabelConfirmed(entry, entries, parameterCount);
       const doubts = isConfirmed ? entry.doubts : [...entry.doubts, 'weakLabel'];
       const peers = entries.filter((other) => other !== entry && hasValue(other));
       return { ...entry, doubts, peers, rank };

@@ -1,18 +1,19 @@
 import { getLast } from '../collections.js';
-import { findNearLine, getHorizontalGap } from '../page/geometry.js';
+import { hasToken } from '../tokens/tokenize.js';
+import { joinLabelParts } from './joinLabelParts.js';
 
 /** A cell with more unknown words is a sentence. A Kannada label yields up to five as noise. */
 const MAX_UNKNOWN_WORD_COUNT = 6;
 const MIN_WORD_LENGTH = 2;
-const MAX_LINE_PITCH = 2;
 
 const VALUE_TYPES = ['quantity', 'rating'];
 
+export const isName = ({ style }) => style === 'english' || style === 'kannada';
+
+const isUnknownWord = (token) => token?.type === 'text' && !token.isBracketed;
+
 function isSentence({ tokens }) {
-  const words = tokens.filter(
-    ({ type, text, isBracketed }) =>
-      type === 'text' && text.length >= MIN_WORD_LENGTH && !isBracketed,
-  );
+  const words = tokens.filter(isUnknownWord).filter(({ text }) => text.length >= MIN_WORD_LENGTH);
   return words.length > MAX_UNKNOWN_WORD_COUNT;
 }
 
@@ -24,9 +25,13 @@ function startsAdvice(leadingTokens) {
   );
 }
 
-/** A single letter after an unknown word, as in `Block B` or `Ramesh K`, is an initial. */
-function isInitial({ style, text, cell, index }) {
-  return style === 'bare' && text.length === 1 && cell.tokens[index - 1]?.type === 'text';
+/** Matches the bare symbol in `Block B`, `K Ramesh` and `Olsen, 0.5 M, pH 8.5`. */
+function isIncidentalSymbol({ style, text, cell, index }) {
+  if (style !== 'bare') return false;
+  const [previous, next] = [cell.tokens[index - 1], cell.tokens[index + 1]];
+  if (text.length === 1)
+    return [previous, next].some(isUnknownWord) && !hasToken(cell, 'qualifier');
+  return isUnknownWord(previous) && hasToken({ tokens: cell.tokens.slice(1, index) }, 'quantity');
 }
 
 /** Groups the label tokens that no value separates, such as a name and its symbol. */
@@ -34,7 +39,7 @@ function groupLabelTokens(tokens) {
   const groups = [[]];
   for (const token of tokens) {
     if (token.type === 'advice') break;
-    if (token.type === 'label' && !isInitial(token)) getLast(groups).push(token);
+    if (token.type === 'label' && !isIncidentalSymbol(token)) getLast(groups).push(token);
     const isValue = VALUE_TYPES.includes(token.type) && !token.isBracketed;
     if (isValue || token.type === 'separator') groups.push([]);
   }
@@ -43,7 +48,7 @@ function groupLabelTokens(tokens) {
 
 /** Returns null for a list of parameters. A name outranks a symbol, which is misread more often. */
 function createLabel(group) {
-  const names = group.filter(({ style }) => style === 'english' || style === 'kannada');
+  const names = group.filter(isName);
   const bracketed = group.filter(({ style }) => style === 'bracketed').slice(-1);
   const [main, ...others] = [names, bracketed, group].find((tokens) => tokens.length > 0);
   if (others.some((token) => token.parameterId !== main.parameterId)) return null;
@@ -77,47 +82,7 @@ function findCellLabels(cell) {
   });
 }
 
-/** Returns whether `cell` can only be another line of `label`: `Available`, `(N)` or `(kg/ha)`. */
-function continuesLabel(cell, label) {
-  if (cell.y < label.y) return getLast(cell.tokens).type === 'qualifier';
-  return cell.tokens.every((token) =>
-    token.type === 'label' ? token.parameterId === label.parameterId : token.isBracketed,
-  );
-}
-
-/**
- * Adds `top` and `bottom`, between which the value of a wrapped label can lie. An adjacent line of
- * unknown words may be a Kannada name or another row, so it extends them only half way.
- */
-function addWrappedLines(label, cells) {
-  const adjacentCells = findNearLine(cells, label, MAX_LINE_PITCH).filter(
-    (cell) => cell !== label.cell && getHorizontalGap(cell, label) === 0,
-  );
-  const wrappedCells = adjacentCells.filter((cell) => continuesLabel(cell, label));
-  const unknownCells = adjacentCells.filter(({ tokens }) =>
-    tokens.every(({ type }) => type !== 'label'),
-  );
-  const valueYs = [
-    label.y,
-    ...wrappedCells.map((cell) => cell.y),
-    ...unknownCells.map((cell) => (cell.y + label.y) / 2),
-  ];
-  const wrappedTokens = wrappedCells.flatMap((cell) => cell.tokens);
-  return {
-    ...label,
-    wrappedTokens,
-    top: Math.min(...valueYs),
-    bottom: Math.max(...valueYs),
-    isOxide: label.isOxide || wrappedTokens.some((token) => token.isOxide),
-    isElement: label.isElement || wrappedTokens.some((token) => token.isElement),
-  };
-}
-
 /** Returns the parameter labels among `cells`, top first, leaving out prose and advice. */
 export function findLabels(cells) {
-  const labels = cells.flatMap(findCellLabels).map((label) => addWrappedLines(label, cells));
-  const wrappedCells = new Set(
-    labels.flatMap((label) => label.wrappedTokens.map(({ cell }) => cell)),
-  );
-  return labels.filter((label) => !wrappedCells.has(label.cell));
+  return joinLabelParts(cells.flatMap(findCellLabels), cells);
 }

@@ -1,9 +1,11 @@
 import { findMinBy, getLast, sortBy } from '../collections.js';
 import { findInBand, findNearLine, getHorizontalGap } from '../page/geometry.js';
+import { hasToken } from '../tokens/tokenize.js';
 
 /** Leaves room between two labels for a subheading or for rows of other parameters. */
 const MAX_LABEL_PITCH = 10;
 const MAX_LABEL_INDENT = 1.5;
+const MAX_HEADING_INDENT = 6;
 
 /** Less than the pitch of the tightest table, so that a blank row takes nothing from the next. */
 const MAX_ROW_OFFSET = 0.85;
@@ -13,8 +15,16 @@ export function getRowOffset(label, box) {
   return Math.max(0, label.top - box.y, box.y - label.bottom);
 }
 
-/** Groups labels that stand below one another. A repeated parameter starts another group. */
-export function groupLabelColumns(labels) {
+/** A repeated parameter starts another table, and so does a heading of advice. */
+function continuesColumn(label, column, cells) {
+  if (column.some((other) => other.parameterId === label.parameterId)) return false;
+  return !findInBand(cells, getLast(column).y + MAX_ROW_OFFSET, label.y - MAX_ROW_OFFSET).some(
+    (cell) => hasToken(cell, 'advice') && getHorizontalGap(cell, label) <= MAX_HEADING_INDENT,
+  );
+}
+
+/** Groups the labels that stand below one another in one table. */
+export function groupLabelColumns({ labels, cells }) {
   const columns = [];
   let openColumns = [];
   for (const label of labels) {
@@ -24,7 +34,7 @@ export function groupLabelColumns(labels) {
       return last.cell !== label.cell && getHorizontalGap(last, label) <= MAX_LABEL_INDENT;
     });
     const column = findMinBy(aligned, (open) => label.y - getLast(open).y);
-    if (column?.every((other) => other.parameterId !== label.parameterId)) {
+    if (column && continuesColumn(label, column, cells)) {
       column.push(label);
     } else {
       columns.push([label]);
@@ -34,8 +44,13 @@ export function groupLabelColumns(labels) {
   return columns;
 }
 
-function findNearestLabel(labelColumn, cell) {
-  return findMinBy(labelColumn, (label) => getRowOffset(label, cell) + Math.abs(label.y - cell.y));
+/** Returns whether no other row, with or without a recognized label, is nearer to `cell`. */
+function isNearestRow(label, cell, labelColumn) {
+  const offset = getRowOffset(label, cell);
+  if (label.unknownLineYs.some((y) => Math.abs(cell.y - y) < offset)) return false;
+
+  const getDistance = (other) => getRowOffset(other, cell) + Math.abs(other.y - cell.y);
+  return findMinBy(labelColumn, getDistance) === label;
 }
 
 /** Returns the x at which the label of a neighbouring table begins. */
@@ -49,10 +64,10 @@ function findRowEnd(label, pageLabels) {
 function buildRow(label, labelColumn, page) {
   const cells = findInBand(page.cells, label.top - MAX_ROW_OFFSET, label.bottom + MAX_ROW_OFFSET)
     .filter((cell) => cell.left >= label.right)
-    .filter((cell) => findNearestLabel(labelColumn, cell) === label);
+    .filter((cell) => isNearestRow(label, cell, labelColumn));
   const rowEnd = findRowEnd(label, page.labels);
   const tokens = [
-    ...label.wrappedTokens.filter((token) => token.isBracketed),
+    ...label.wrappedTokens.filter((token) => token.y > label.y),
     ...label.cell.tokens.slice(label.tokenIndex + 1),
     ...sortBy(cells, (cell) => cell.left).flatMap((cell) => cell.tokens),
   ].filter((token) => token.left < rowEnd);

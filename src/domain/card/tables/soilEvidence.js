@@ -1,13 +1,12 @@
 import { getLast } from '../collections.js';
 import { hasKnownBounds } from '../printedClasses.js';
+import { hasToken } from '../tokens/tokenize.js';
 import { findCellsAbove } from './headers.js';
 import { isMacronutrient } from './units.js';
 
 /** No table of fertilizer doses lists these. */
 const SOIL_ONLY_IDS = ['oc', 'ec'];
 const MIN_PERCENT_NUTRIENT_COUNT = 2;
-
-const hasToken = ({ tokens }, type) => tokens.some((token) => token.type === type);
 
 /** Returns whether the entries themselves show that they are a soil test. */
 export function hasSoilEvidence(entries) {

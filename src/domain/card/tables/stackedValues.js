@@ -1,22 +1,20 @@
 import { getLast } from '../collections.js';
-import { findInBand, findNearLine, getHorizontalGap } from '../page/geometry.js';
+import { findInBand, findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
+import { hasToken } from '../tokens/tokenize.js';
 import { isPartOfText } from './columns.js';
 
 const MAX_STACK_HEIGHT = 14;
 const MAX_LINE_GAP = 5;
 const MAX_INDENT = 0.5;
-const MAX_LINE_OFFSET = 0.6;
 /** Labels side by side wrap differently, so those of one table can be a line apart. */
 const MAX_LABEL_OFFSET = 2;
-
-const hasLabel = (cell) => cell.tokens.some((token) => token.type === 'label');
 
 /** Returns the cells under `label`, up to a wide gap or the next label. */
 function findCellsBelow(label, cells) {
   const stack = [];
   for (const cell of findInBand(cells, label.y + MAX_LINE_OFFSET, label.y + MAX_STACK_HEIGHT)) {
     if (getHorizontalGap(cell, label.span) > MAX_INDENT) continue;
-    const isOtherLabel = hasLabel(cell) && !label.wrappedTokens.includes(cell.tokens[0]);
+    const isOtherLabel = hasToken(cell, 'label') && !label.wrappedTokens.includes(cell.tokens[0]);
     if (isOtherLabel || cell.y - (getLast(stack) ?? label).y > MAX_LINE_GAP) break;
     stack.push(cell);
   }
@@ -26,9 +24,7 @@ function findCellsBelow(label, cells) {
 /** Returns whether the line of `token` is captioned as a limit or a dose. */
 function isOnReferenceLine(token, cells) {
   return findNearLine(cells, token, MAX_LINE_OFFSET)
-    .filter(
-      (cell) => cell.right < token.left && cell.tokens.every(({ type }) => type !== 'quantity'),
-    )
+    .filter((cell) => cell.right < token.left && !hasToken(cell, 'quantity'))
     .some(({ tokens }) =>
       tokens.some(({ type, role }) => type === 'advice' || role === 'reference'),
     );
@@ -43,7 +39,8 @@ function isFreeNumber(token) {
 
 /** Tiles that print the number above its caption would pair each label with the next tile. */
 function hasCloserNumberAbove(label, quantity, cells) {
-  return findInBand(cells, label.y - (quantity.y - label.y), label.y - MAX_LINE_OFFSET)
+  const closerDistance = quantity.y - label.y - MAX_LINE_OFFSET;
+  return findInBand(cells, label.y - closerDistance, label.y - MAX_LINE_OFFSET)
     .filter((cell) => getHorizontalGap(cell, label.span) === 0)
     .some((cell) => isFreeNumber(cell.tokens[0]));
 }
@@ -63,7 +60,7 @@ function readStack(label, cells) {
     label,
     tokens: [...labelTokens, ...tokens],
     quantity: hasValue ? numbers[0] : null,
-    doubts: numbers.length > 1 ? ['multipleValues'] : [],
+    doubts: numbers.length > 1 ? ['misalignedValue'] : [],
   };
 }
 

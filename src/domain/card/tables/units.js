@@ -1,25 +1,39 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
 import { getLast } from '../collections.js';
-import { findInBand, getHorizontalGap } from '../page/geometry.js';
+import { findInBand, findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
+import { hasToken } from '../tokens/tokenize.js';
 import { findCellsAbove, getTableBounds } from './headers.js';
 
 const MAX_FOOTNOTE_DISTANCE = 8;
 
 /** The units that a heading or a neighbouring row can state for N, P and K together. */
-const SHARED_UNITS = ['kg/ha', 'kg/acre', 'ppm'];
+const SHARED_UNITS = ['kg/ha', 'kg/acre', 'ppm', '% by weight'];
 
 export function isMacronutrient({ label }) {
   return SOIL_PARAMETERS[label.parameterId].unit === 'kg/ha';
 }
 
-/** A bare `kg` is what remains of a partly recognized unit, so it states nothing. */
-function findRowUnit({ tokens }) {
-  return tokens.find(({ unit }) => unit && unit !== 'kg')?.unit ?? null;
+/**
+ * A bare `kg` remains of a partly recognized unit and states nothing. A short unit such as `%` also
+ * occurs in Kannada noise and in the strength of a reagent, so its position must vouch for it.
+ */
+function isUnitOfValue({ unit, cell, index }, { label, quantity }) {
+  if (!unit || unit === 'kg') return false;
+  if (SHARED_UNITS.includes(unit) || index === 0) return true;
+
+  const previous = cell.tokens[index - 1];
+  return previous.type === 'quantity' ? previous === quantity : cell === label.cell;
 }
 
+function findRowUnit(entry) {
+  return entry.tokens.find((token) => isUnitOfValue(token, entry))?.unit ?? null;
+}
+
+/** A unit on a line with a label or a number belongs to that row alone. */
 function listUnits(cells) {
+  const isRowCell = (cell) => hasToken(cell, 'quantity') || hasToken(cell, 'label');
   return cells
-    .filter(({ tokens }) => tokens.every(({ type }) => type !== 'quantity' && type !== 'label'))
+    .filter((cell) => !findNearLine(cells, cell, MAX_LINE_OFFSET).some(isRowCell))
     .flatMap(({ tokens }) => tokens.map(({ unit }) => unit))
     .filter((unit) => SHARED_UNITS.includes(unit));
 }
@@ -30,9 +44,7 @@ function findStatedUnit(entries, firstLabel, cells) {
   const findTableCells = (top, bottom) =>
     findInBand(cells, top, bottom).filter((cell) => getHorizontalGap(cell, bounds) === 0);
 
-  const subheadings = findTableCells(bounds.top, firstLabel.y).filter(
-    ({ tokens }) => tokens.length > 1,
-  );
+  const subheadings = findTableCells(bounds.top + MAX_LINE_OFFSET, firstLabel.y - MAX_LINE_OFFSET);
   const footnotes = findTableCells(bounds.bottom, bounds.bottom + MAX_FOOTNOTE_DISTANCE).filter(
     ({ tokens }) => tokens.some(({ role }) => role === 'value'),
   );

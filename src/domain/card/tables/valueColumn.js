@@ -1,5 +1,6 @@
-import { findMinBy, getLast, isMajority } from '../collections.js';
-import { isAbnormalClass, isPrintedClass } from '../printedClasses.js';
+import { findMinBy, isMajority } from '../collections.js';
+import { findClassOwners, isAbnormalClass, isPrintedClass } from '../printedClasses.js';
+import { hasToken } from '../tokens/tokenize.js';
 import { findColumns, isPartOfText } from './columns.js';
 import { MAX_HEADER_GAP } from './headers.js';
 import { getRowOffset } from './rows.js';
@@ -29,8 +30,9 @@ function coversRows({ candidates }, rows) {
 }
 
 /** Matches `N 250` and `N : 250`, which need no column. */
-function isInline({ row, quantity, leadingTokens }) {
-  return quantity.cell === row.label.cell || getLast(leadingTokens)?.type === 'separator';
+function isInline({ row, quantity }) {
+  const previousToken = row.tokens[row.tokens.indexOf(quantity) - 1];
+  return quantity.cell === row.label.cell || previousToken?.type === 'separator';
 }
 
 /** Returns whether an unheaded range is a test result, and not a normal range or a legend. */
@@ -41,9 +43,8 @@ function isResultRange({ row, quantity, leadingTokens }) {
   if (isAbnormalClass(parameterId, quantity.range)) return true;
 
   // Only the Kannada LRI card is known to print a medium class as a result without rating it.
-  const isRated = row.tokens.some(({ type }) => type === 'rating');
   const isKannadaCard = style === 'kannada' || style === 'bracketed';
-  return isPrintedClass(parameterId, quantity.range) && (isKannadaCard || isRated);
+  return isPrintedClass(parameterId, quantity.range) && (isKannadaCard || hasToken(row, 'rating'));
 }
 
 function findUnheadedColumn(columns, rows) {
@@ -78,14 +79,26 @@ function hasRivalColumn(column, columns, rows) {
   );
 }
 
-function createEntry(row, candidate, doubts) {
-  if (!candidate) return { ...row, quantity: null, doubts: [] };
-  const { quantity } = candidate;
-  const isAligned = getRowOffset(row.label, quantity) <= MAX_ALIGNED_OFFSET;
-  return { ...row, quantity, doubts: isAligned ? doubts : [...doubts, 'misalignedValue'] };
+/** A class that no other parameter has proves its row, however far it is displaced. */
+function isInOwnRow({ row, quantity }) {
+  const owners = findClassOwners(quantity.range);
+  const isOwnClass = owners.length === 1 && owners[0] === row.label.parameterId;
+  return isOwnClass || getRowOffset(row.label, quantity) <= MAX_ALIGNED_OFFSET;
 }
 
-const findInRow = (candidates, row) => candidates.find((candidate) => candidate.row === row);
+function createEntry(row, candidate, doubts) {
+  if (!candidate) return { ...row, quantity: null, doubts: [] };
+  const rowDoubts = isInOwnRow(candidate) ? doubts : [...doubts, 'misalignedValue'];
+  return { ...row, quantity: candidate.quantity, doubts: rowDoubts };
+}
+
+/** Returns the best aligned candidate of `row`. A `1` comes last: a table rule is often read so. */
+function findInRow(candidates, row) {
+  return findMinBy(
+    candidates.filter((candidate) => candidate.row === row),
+    ({ quantity }) => (quantity.text === '1' ? Infinity : Math.abs(quantity.y - row.label.y)),
+  );
+}
 
 function readHeadedTable(rows, columns) {
   const headedColumns = columns.filter(isUnderValueHeader);
@@ -94,7 +107,7 @@ function readHeadedTable(rows, columns) {
     findMinBy(headedColumns, ({ header }) => header.gap);
   const values = column?.candidates ?? [];
   const hasRival = isMajority(values, isNumber) && hasRivalColumn(column, columns, rows);
-  const doubts = hasRival ? ['multipleValues'] : [];
+  const doubts = hasRival ? ['misalignedValue'] : [];
   return rows.map((row) => createEntry(row, findInRow(values, row), doubts));
 }
 
@@ -103,7 +116,7 @@ function readUnheadedTable(rows, columns) {
   const columnValues = column?.candidates ?? [];
   const adjacentValues = findAdjacentValues(columns);
   const isRegular = columnValues.length >= MIN_COLUMN_LENGTH;
-  const doubts = hasRivalColumn(column, columns, rows) ? ['multipleValues'] : [];
+  const doubts = hasRivalColumn(column, columns, rows) ? ['misalignedValue'] : [];
 
   return rows.map((row) => {
     const adjacent = findInRow(adjacentValues, row);
@@ -118,7 +131,12 @@ function readUnheadedTable(rows, columns) {
 
 /** Returns an entry `{ label, tokens, quantity, doubts }` per row. `quantity` is null if blank. */
 export function readValueColumn(rows, headers) {
-  const columns = findColumns(rows, headers).filter((column) => !isExcluded(column));
+  const allColumns = findColumns(rows, headers);
+  // Values that run on from their labels line up with a header only by chance.
+  const inlineValues = findAdjacentValues(allColumns).filter(isInline);
+  if (inlineValues.length === rows.length) return readUnheadedTable(rows, allColumns);
+
+  const columns = allColumns.filter((column) => !isExcluded(column));
   // Alone on its line, `Results` may be the title of the table.
   const hasValueHeader = headers.length > 1 && headers.some(({ role }) => role === 'value');
   return hasValueHeader ? readHeadedTable(rows, columns) : readUnheadedTable(rows, columns);

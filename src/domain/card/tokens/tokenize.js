@@ -1,6 +1,5 @@
 import { convertKannadaDigits } from '../../numbers.js';
-import { isWithinEditDistance } from '../editDistance.js';
-import { matchAt } from './matchAt.js';
+import { isWithinEditDistance, matchAt } from '../strings.js';
 import { matchLabel, PARAMETER_NAMES } from './matchLabel.js';
 import { matchQuantity } from './matchQuantity.js';
 import { LETTERS, TERMS } from './vocabulary.js';
@@ -15,6 +14,9 @@ const REPLACEMENTS = [
   [/₅/g, '5'],
 ];
 
+/** Most words match, and skip the replacements. */
+const PLAIN_WORD = /^(?:[\w()/<>%-]\.?)+$/;
+
 const SEPARATOR = /[:=]/y;
 /** An unknown word, digits that form no quantity, or the dashes of a blank cell. */
 const OTHER_TEXT = new RegExp(`[${LETTERS}][${LETTERS}\\d_]*|\\d[\\d.,]*|--+`, 'iy');
@@ -26,6 +28,8 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Replaces Kannada digits, subscripts and typographic marks with their ASCII forms. */
 export function normalizeText(text) {
+  if (PLAIN_WORD.test(text)) return text;
+
   let normalized = convertKannadaDigits(text);
   for (const [pattern, replacement] of REPLACEMENTS) {
     normalized = normalized.replace(pattern, replacement);
@@ -59,6 +63,11 @@ function matchOtherText(text, index) {
   return { ...matchKeyword(keyword, 0), text: word, isMisspelled: true };
 }
 
+function matchToken(text, index) {
+  if (text[index] === ' ') return null;
+  return matchKeyword(text, index) ?? matchQuantity(text, index) ?? matchOtherText(text, index);
+}
+
 /**
  * Splits normalized text into tokens `{ type, text, start, isBracketed }`, skipping punctuation.
  * `type` is 'label', 'quantity', 'separator', 'text' or the type of a vocabulary term.
@@ -68,10 +77,14 @@ export function tokenizeText(text) {
   const tokens = [];
   let start = 0;
   while (start < text.length) {
-    const token =
-      matchKeyword(text, start) ?? matchQuantity(text, start) ?? matchOtherText(text, start);
+    const token = matchToken(text, start);
     if (token) tokens.push({ start, isBracketed: unbracketedText[start] === ' ', ...token });
     start += token ? token.text.length : 1;
   }
   return tokens;
+}
+
+/** Returns whether a cell or a row has a token of `type`. */
+export function hasToken({ tokens }, type) {
+  return tokens.some((token) => token.type === type);
 }

@@ -13,20 +13,20 @@ function defineUnit(unit, ...patterns) {
   return defineTerm({ type: 'unit', unit }, ...withExponent);
 }
 
+/** Matches `kg/`, `Kgs per` and `kg P/` before `area`. The slash is often lost or read as a letter. */
+function createKgPerPattern(area) {
+  return new RegExp(
+    `k ?[gqe]s?\\.? ?(?:(?:[npk]|p2[o0]5|k2[o0]) ?)?(?:[/il1'|]|per)? ?${area.source}`,
+  );
+}
+
 const defineRating = (rating, ...patterns) => defineTerm({ type: 'rating', rating }, ...patterns);
 const defineHeader = (role, ...patterns) => defineTerm({ type: 'header', role }, ...patterns);
 
 export const UNIT_TERMS = [
-  defineUnit(
-    'kg/acre',
-    /k ?[gqe]s?\.? ?(?:[/il1'|]|per)? ?a[ce](?:re?)?|kg\/a/,
-    /(?:ಕಿ|ಕೆ)[^/]{1,10}\/ ?ಎಕರೆ\S*/,
-  ),
-  defineUnit(
-    'kg/ha',
-    /k ?[gqe]s?\.? ?(?:[/il1'|]|per)? ?h(?:ectare|ect?|a)?/,
-    /(?:ಕಿ|ಕೆ)[^/]{1,10}\/ ?ಹೆ\S*/,
-  ),
+  defineUnit('kg/acre', createKgPerPattern(/a[ce](?:re?)?/), /kg\/a|(?:ಕಿ|ಕೆ)[^/]{1,10}\/ ?ಎಕರೆ\S*/),
+  defineUnit('kg/ha', createKgPerPattern(/h(?:ectare|ect?|a)?/), /(?:ಕಿ|ಕೆ)[^/]{1,10}\/ ?ಹೆ\S*/),
+  defineUnit('% by weight', /(?:%|per ?cent) by (?:weight|mass|wt)/),
   defineUnit('ppm', /ppm|pp?rn|p\.p\.m|m[gq] ?[/il1'|]? ?k[gq]|[uµμ]g ?\/? ?g/, /ಪಿ\.? ?ಪಿ\.? ?ಎಂ/),
   defineUnit('%', /%|per ?cent|ಶೇಕಡಾ|ಶೇ/),
   defineUnit('dS/m', /ds ?[/il']? ?m|(?:ms|m\.? ?mhos?) ?\/? ?cm/),
@@ -76,6 +76,7 @@ const OTHER_SUBJECT_TERM = defineTerm(
   { type: 'text' },
   /(?:nitrate|nitrite|ammoni\w+|n[o0]3|nh4|urea)[ -]{1,3}(?:nitrogen|n)(?: \(n\)| as n)?/,
   /(?:c|carbon) ?[:/] ?(?:n|nitrogen)|(?:inorganic|total) carbon|carbon \w+oxide/,
+  /total (?:nitrogen|phosph\w+|potas\w+|[npk])(?: \(.{1,7}\)| as \w+)?/,
   /potassium (?:di|per|chlor)\w+|(?:ph|ec|conductivity) meter|buffer ph/,
 );
 

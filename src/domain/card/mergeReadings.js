@@ -1,0 +1,86 @@
+import { NUTRIENT_IDS } from '../../data/soilParameters.js';
+import { parseNumber } from '../numbers.js';
+import { assessDoubts } from './fields/doubts.js';
+
+/** A field with one of these reasons has no number that could contradict another reading. */
+const UNRELIABLE_REASONS = ['implausibleValue', 'ratingOnly'];
+/** A unit, a rating word or a second sample that one recognition missed is printed all the same. */
+const EVIDENCE_REASONS = [
+  'convertedFromAcre',
+  'convertedFromElement',
+  'ratingConflict',
+  'misalignedValue',
+];
+
+/** Returns whether a second recognition could change the dose. A printed class confirms itself. */
+export function needsSecondReading({ fields }) {
+  return NUTRIENT_IDS.some((id) => !fields[id]?.range || fields[id].uncertainty);
+}
+
+function hasSameValue(first, second) {
+  return (
+    first.value === second.value &&
+    first.range?.min === second.range?.min &&
+    first.range?.max === second.range?.max
+  );
+}
+
+function selectMoreConfident(first, second) {
+  if (!first || !second) return first ?? second;
+  return second.confidence > first.confidence ? second : first;
+}
+
+const getReason = (field) => field.uncertainty?.reason;
+
+function mergeFields(first, second) {
+  const fields = [first, second].filter(
+    (field) => field && !UNRELIABLE_REASONS.includes(getReason(field)),
+  );
+  const best = selectMoreConfident(first, second);
+  if (fields.length < 2 || best.uncertainty) return best;
+
+  const isSameNumber = (field) => parseNumber(field.uncertainty.printedText) === best.value;
+  const informed = fields.find(
+    (field) => EVIDENCE_REASONS.includes(getReason(field)) && isSameNumber(field),
+  );
+  if (informed) return informed;
+  if (hasSameValue(first, second) || best.range) return best;
+
+  const { confidence, reason } = assessDoubts(['repairedValue'], false);
+  return {
+    ...best,
+    confidence,
+    uncertainty: { reason, printedText: String(best.value), printedRating: null },
+  };
+}
+
+function mergeExtras(first, second) {
+  const best = selectMoreConfident(first, second);
+  if (!first || !second || first.status === second.status) return best;
+  return { ...best, confidence: assessDoubts(['repairedValue'], false).confidence };
+}
+
+function mergeById(first, second, merge) {
+  return Object.fromEntries(Object.keys(first).map((id) => [id, merge(first[id], second[id])]));
+}
+
+/**
+ * Combines two readings of one card. Each fills the other's gaps, and a number on which they
+ * disagree becomes uncertain, which is the only evidence of a digit misread as another digit.
+ */
+export function mergeReadings(first, second) {
+  const fields = mergeById(first.fields, second.fields, mergeFields);
+  const unreadReasons = { ...first.unreadReasons, ...second.unreadReasons };
+  for (const id of Object.keys(unreadReasons)) {
+    // A number in the other reading means that it missed the unit.
+    if (fields[id] && getReason(fields[id]) === 'ratingOnly') delete unreadReasons[id];
+    else fields[id] = null;
+  }
+  return {
+    fields,
+    extras: mergeById(first.extras, second.extras, mergeExtras),
+    unreadReasons,
+    testDate: first.testDate ?? second.testDate,
+    cardNumber: first.cardNumber ?? second.cardNumber,
+  };
+}
