@@ -9,14 +9,22 @@ import { LANGUAGE_DATA_PATH } from '../../dev/ocr/copyOcrAssets.js';
 import { getWorkingSize } from '../../dev/ocr/prepareImage.js';
 import { createOcrWorker, recognizeImage } from '../../dev/ocr/recognizeImage.js';
 
+async function recognizeFile(worker, uri) {
+  const metadata = await sharp(uri).metadata();
+  const size = getWorkingSize(metadata.width, metadata.height);
+  const data = await sharp(uri).resize(size).ensureAlpha().raw().toBuffer();
+  return recognizeImage(worker, { data, ...size });
+}
+
 function createRecognizer(worker) {
+  let lastCall = null;
   return {
-    async recognize(uri) {
-      const metadata = await sharp(uri).metadata();
-      const size = getWorkingSize(metadata.width, metadata.height);
-      const data = await sharp(uri).resize(size).ensureAlpha().raw().toBuffer();
-      return recognizeImage(worker, { data, ...size });
+    recognize(uri) {
+      lastCall = recognizeFile(worker, uri);
+      return lastCall;
     },
+    /** A call that outlives its scan would otherwise use up the time of the next scan. */
+    waitUntilIdle: () => Promise.allSettled([lastCall]),
   };
 }
 

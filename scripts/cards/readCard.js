@@ -16,5 +16,6 @@ const adapters = await createNodeAdapters();
 for (const file of imageFiles) {
   const { outcome, reading } = await scanCard(path.resolve(workingDirectory, file), adapters);
   console.log(JSON.stringify({ file, ...reading, outcome }));
+  await adapters.recognizer.waitUntilIdle();
 }
 await adapters.dispose();

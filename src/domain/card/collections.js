@@ -14,7 +14,7 @@ export function findMinBy(items, getKey) {
 }
 
 export function getMedian(numbers) {
-  return Float64Array.from(numbers).sort()[Math.floor(numbers.length / 2)];
+  return new Float64Array(numbers).sort()[Math.floor(numbers.length / 2)];
 }
 
 /** Returns whether more than half of `items` satisfy `predicate`. */

@@ -77,6 +77,19 @@ test('ignores a list of doses that continues the list of results', () => {
   expect(readRows(...rows)).toEqual({ oc: '0.42' });
 });
 
+test('takes no nitrogen from an unheaded dose list when the results have none', () => {
+  const results = [
+    ['Organic carbon', '0.42'],
+    ['Potassium', '400'],
+  ];
+  const doses = [
+    ['Potassium', '50'],
+    ['Nitrogen', '100'],
+  ];
+
+  expect(readRows(...results, ...doses)).toEqual({ oc: '0.42', k: '400' });
+});
+
 const UNFILLED_NATIONAL_ROWS = NATIONAL_ROWS.slice(1).map((row) => row.with(2, '').with(4, ''));
 
 test.each(
@@ -120,6 +133,11 @@ test.each(
       ['Soil rating', 'N', 'P2O5', 'K2O'],
       ['Low', '125', '63', '63'],
       ['High', '75', '38', '38'],
+    ],
+    'a dose table for one crop': [
+      ['Soil report'],
+      ['Crop', 'Nitrogen', 'Potash'],
+      ['Ragi', '100', '50'],
     ],
     'a blood test': [
       ['Urea Nitrogen', '62', 'mg/dL', 'High'],

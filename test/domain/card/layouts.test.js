@@ -30,6 +30,11 @@ test.each(
     'lines with colons': [['Organic Carbon: 0.42 %'], ['Nitrogen: 250'], ['Phosphorus : 30 kg/ha']],
     'lines with dashes': [['Organic Carbon - 0.42'], ['Nitrogen - 250'], ['Phosphorus-30']],
     'lines with dot leaders': [['Org. C.....0.42'], ['Avail. N.....250'], ['Avail. P2O5.....30']],
+    'a word after each name': [
+      ['Organic carbon content 0.42'],
+      ['Nitrogen level 250'],
+      ['Phosphorus status 30'],
+    ],
     'lines of symbols': [['OC 0.42'], ['N 250'], ['P 30']],
     'one line of symbols': [['OC 0.42, N 250, P 30']],
     'a table of symbols': [
@@ -159,5 +164,7 @@ test.each([
   'e9 mdws\n(N)',
   'Nitrogen\n(kg/ha)',
 ])('reads a value centred between the lines of %j', (label) => {
-  expect(readRows(['Organic carbon', '0.42'], [label, '250'], ['Phosphorus', '30']).n).toBe('250');
+  expect(
+    readRows(['Organic carbon', '0.42'], [label, '250', 'kg/ha'], ['Phosphorus', '30']).n,
+  ).toBe('250');
 });

@@ -1,4 +1,6 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
+import { isMacronutrient } from '../tables/units.js';
+import { hasToken } from '../tokens/tokenize.js';
 import { convertUnits, rateMeasurement } from './convertUnits.js';
 import { assessDoubts } from './doubts.js';
 import { findPrintedRating } from './ratingWord.js';
@@ -22,12 +24,30 @@ function createField(entry, { value, range, doubts }, rating) {
   };
 }
 
+/** Beside a lone symbol, the name and the unit are unread Kannada, and the unit may be kg/acre. */
+function hasUnreadUnit(entry) {
+  const { style, cell } = entry.label;
+  return (
+    style === 'bracketed' &&
+    !hasToken(cell, 'qualifier') &&
+    isMacronutrient(entry) &&
+    entry.unit === null
+  );
+}
+
 function readConvertedMeasurement(entry) {
   const printed = readMeasurement(entry);
-  // A doubtful value under a doubtful label is a guess.
-  if (!printed || (printed.doubts.length > 0 && entry.doubts.includes('weakLabel'))) return null;
+  if (!printed) return null;
 
-  const measurement = convertUnits(entry, printed);
+  const isLabelWeak =
+    entry.doubts.includes('weakLabel') || (!printed.range && hasUnreadUnit(entry));
+  // A doubtful value under a doubtful label is a guess.
+  if (isLabelWeak && printed.doubts.length > 0) return null;
+
+  const measurement = convertUnits(
+    entry,
+    isLabelWeak ? { ...printed, doubts: ['weakLabel'] } : printed,
+  );
   const highestValue = measurement.value ?? measurement.range.max ?? measurement.range.min;
   return highestValue <= SOIL_PARAMETERS[entry.label.parameterId].max ? measurement : null;
 }

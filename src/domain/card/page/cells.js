@@ -30,15 +30,14 @@ function createCell(phrase, textHeight) {
   const { words, text, tokens } = phrase;
   const { left, right } = getBounds(words);
   const y = getMedian(words.map((word) => word.y)) / textHeight;
-  const cell = { text, left: left / textHeight, right: right / textHeight, y };
-  cell.tokens = tokens.map((token, index) => ({
-    cell,
-    index,
-    left: getCharacterX(phrase, token.start) / textHeight,
-    right: getCharacterX(phrase, token.start + token.text.length) / textHeight,
-    y,
-    ...token,
-  }));
+  const cell = { text, tokens, left: left / textHeight, right: right / textHeight, y };
+  tokens.forEach((token, index) => {
+    token.cell = cell;
+    token.index = index;
+    token.left = getCharacterX(phrase, token.start) / textHeight;
+    token.right = getCharacterX(phrase, token.start + token.text.length) / textHeight;
+    token.y = y;
+  });
   return cell;
 }
 

@@ -68,8 +68,10 @@ function fitRows(centres, slopes) {
   const fitDivergence = (slope) =>
     findMinBy(DIVERGENCES, (divergence) => getCost(slope, divergence));
 
-  const slope = fitSlope(fitDivergence(fitSlope(0)));
-  return { slope, divergence: fitDivergence(slope) };
+  const firstSlope = fitSlope(0);
+  const firstDivergence = fitDivergence(firstSlope);
+  const slope = fitSlope(firstDivergence);
+  return { slope, divergence: slope === firstSlope ? firstDivergence : fitDivergence(slope) };
 }
 
 /**

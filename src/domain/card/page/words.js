@@ -81,8 +81,11 @@ function layOutPlainLine(line, lineIndex) {
  * centre. `angle` is clockwise in radians, and null for a word without corner points.
  */
 export function extractWords(recognitionResult) {
-  const blocks = getChildren(recognitionResult, 'blocks');
-  const lines = blocks.flatMap((block) => getChildren(block, 'lines'));
-  const words = lines.flatMap(extractLineWords);
+  const lines = [];
+  for (const block of getChildren(recognitionResult, 'blocks')) {
+    lines.push(...getChildren(block, 'lines'));
+  }
+  const words = [];
+  for (const line of lines) words.push(...extractLineWords(line));
   return words.length > 0 ? words : lines.flatMap(layOutPlainLine);
 }

@@ -1,7 +1,7 @@
 import { getLast, isMajority } from '../collections.js';
 import { findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
 import {
-  findClassOwners,
+  hasKnownBounds,
   isAbnormalClass,
   isPrintedClass,
   PARAMETER_IDS,
@@ -14,10 +14,13 @@ const MIN_UNLABELLED_COUNT = 5;
 /** The first rows of the result table, which the card's legend of classes does not have. */
 const LEADING_IDS = ['ph', 'ec'];
 
+const isClass = ({ range }) => range && PARAMETER_IDS.some((id) => isPrintedClass(id, range));
+
 function groupClassColumns(cells) {
   const classes = cells
-    .flatMap((cell) => cell.tokens)
-    .filter(({ range }) => range && findClassOwners(range).length > 0);
+    .filter(({ tokens }) => tokens.some(isClass))
+    .flatMap(({ tokens }) => tokens.filter(isClass));
+
   const columns = [];
   let openColumns = [];
   for (const quantity of classes) {
@@ -39,8 +42,10 @@ function assignParameters(column, labelledIds) {
   for (const quantity of column) {
     const laterIds = PARAMETER_IDS.slice(PARAMETER_IDS.indexOf(getLast(rows)?.parameterId) + 1);
     const owners = laterIds.filter((id) => isPrintedClass(id, quantity.range));
-    if (owners.length === 0) continue;
-    const parameterId = owners.find((id) => id === labelledIds.get(quantity)) ?? owners[0];
+    const labelledId = labelledIds.get(quantity);
+    const fitsLabel = labelledId && hasKnownBounds(labelledId, quantity.range);
+    const parameterId = fitsLabel ? labelledId : owners[0];
+    if (!owners.includes(parameterId)) continue;
     rows.push({ parameterId, quantity, isAmbiguous: owners.length > 1 });
   }
   return rows;

@@ -42,9 +42,12 @@ function readTables(page) {
 }
 
 /** A table without evidence of its own must have a clear layout, and a topic or a printed name. */
-function isResultTable(entries, topic) {
+function isResultTable(entries, topic, reportedIds) {
   if (topic === 'advice') return false;
   if (hasSoilEvidence(entries)) return true;
+
+  // Repeating a parameter of the result table is the mark of a dose list.
+  if (entries.some(({ label }) => reportedIds.has(label.parameterId))) return false;
 
   const hasClearValue = entries.some((entry) => hasValue(entry) && entry.doubts.length === 0);
   return hasClearValue && (topic === 'soil' || entries.some(({ label }) => isName(label)));
@@ -54,6 +57,10 @@ function isLabelConfirmed({ label, quantity, unit }, entries, pageParameterCount
   if (!label.isWeak || entries.length >= MIN_CONFIRMING_PARAMETER_COUNT) return true;
   const isMeasurement = unit !== null || quantity?.cell === label.cell;
   return isMeasurement && pageParameterCount >= MIN_CONFIRMING_PARAMETER_COUNT;
+}
+
+function collectParameterIds(tables) {
+  return new Set(tables.flat().map(({ label }) => label.parameterId));
 }
 
 function rankTable(entries) {
@@ -74,18 +81,22 @@ export function findEntries(cells) {
     .filter((entries) => entries.some(hasValue) || entries.some(hasRating))
     .map((entries) => addUnits(entries, cells));
   const pageTopic = findPageTopic(tables, cells);
-  const parameterCount = new Set(tables.flat().map(({ label }) => label.parameterId)).size;
+  const parameterCount = collectParameterIds(tables).size;
+  const reportedIds = collectParameterIds(
+    tables.filter((entries) => rankTable(entries) > SOIL_EVIDENCE_RANK),
+  );
 
   return tables.flatMap((entries) => {
     const topic = findTableTopic(entries, cells) ?? pageTopic;
-    if (!isResultTable(entries, topic)) return [];
+    if (!isResultTable(entries, topic, reportedIds)) return [];
 
     const rank = rankTable(entries);
     return entries.map((entry) => {
       const isConfirmed = topic === 'soil' && isLabelConfirmed(entry, entries, parameterCount);
       const doubts = isConfirmed ? entry.doubts : [...entry.doubts, 'weakLabel'];
       const peers = entries.filter((other) => other !== entry && hasValue(other));
-      return { ...entry, doubts, peers, rank };
+      const { label, tokens, quantity, unit } = entry;
+      return { label, tokens, quantity, unit, doubts, peers, rank };
     });
   });
 }

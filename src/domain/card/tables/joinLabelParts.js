@@ -9,7 +9,8 @@ const MAX_SYMBOL_GAP = 3;
 /** Returns whether `cell` can only be another line of `label`: `Available`, `(N)` or `(kg/ha)`. */
 function continuesLabel({ tokens, y }, label) {
   if (y < label.y) return getLast(tokens).type === 'qualifier';
-  const isOwnLabel = (token) => token.parameterId === label.parameterId;
+  const isOwnLabel = ({ parameterId, style }) =>
+    parameterId === label.parameterId && style !== label.style;
   return (
     tokens.some((token) => isOwnLabel(token) || token.type === 'unit') &&
     tokens.every((token) => (token.type === 'label' ? isOwnLabel(token) : token.isBracketed))
@@ -34,11 +35,11 @@ function addWrappedLines(label, cells) {
     ...unknownLineYs.map((y) => (y + label.y) / 2),
   ];
   return {
-    ...label,
     wrappedTokens: wrappedCells.flatMap((cell) => cell.tokens),
     unknownLineYs,
     top: Math.min(...valueYs),
     bottom: Math.max(...valueYs),
+    ...label,
   };
 }
 

@@ -46,8 +46,14 @@ function groupLabelTokens(tokens) {
   return groups.filter((group) => group.length > 0);
 }
 
+/** Returns a label's share of its cell, with its qualifiers and its unit. */
+function getSpan(groups, index) {
+  const [{ cell, left }] = groups[index];
+  return { left: index === 0 ? cell.left : left, right: groups[index + 1]?.[0].left ?? cell.right };
+}
+
 /** Returns null for a list of parameters. A name outranks a symbol, which is misread more often. */
-function createLabel(group) {
+function createLabel(group, span) {
   const names = group.filter(isName);
   const bracketed = group.filter(({ style }) => style === 'bracketed').slice(-1);
   const [main, ...others] = [names, bracketed, group].find((tokens) => tokens.length > 0);
@@ -59,7 +65,8 @@ function createLabel(group) {
     parameterId,
     style,
     cell,
-    left: group[0].left,
+    span,
+    left: span.left,
     right: getLast(group).right,
     y: cell.y,
     tokenIndex: group[0].index,
@@ -74,12 +81,12 @@ function findCellLabels(cell) {
   if (groups.length === 0 || isSentence(cell)) return [];
   if (startsAdvice(cell.tokens.slice(0, groups[0][0].index))) return [];
 
-  const labels = groups.map(createLabel).filter(Boolean);
-  return labels.map((label, index) => {
-    // `span` is the label's share of the cell, with its qualifiers and its unit.
-    const left = index === 0 ? cell.left : label.left;
-    return { ...label, left, span: { left, right: labels[index + 1]?.left ?? cell.right } };
-  });
+  const labels = groups
+    .map((group, index) => createLabel(group, getSpan(groups, index)))
+    .filter(Boolean);
+  // In front of a bracketed symbol, a bare one is noise from the Kannada name.
+  const endsWithSymbol = getLast(labels)?.style === 'bracketed';
+  return labels.filter(({ style }) => !endsWithSymbol || style !== 'bare');
 }
 
 /** Returns the parameter labels among `cells`, top first, leaving out prose and advice. */

@@ -1,4 +1,5 @@
 import { getLast } from '../collections.js';
+import { findNearLine, MAX_LINE_OFFSET } from '../page/geometry.js';
 import { hasKnownBounds } from '../printedClasses.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { findCellsAbove } from './headers.js';
@@ -6,6 +7,7 @@ import { isMacronutrient } from './units.js';
 
 /** No table of fertilizer doses lists these. */
 const SOIL_ONLY_IDS = ['oc', 'ec'];
+const TOPICS = ['advice', 'soil'];
 const MIN_PERCENT_NUTRIENT_COUNT = 2;
 
 /** Returns whether the entries themselves show that they are a soil test. */
@@ -28,9 +30,9 @@ function isProductAnalysis(entries) {
   return percentEntries.length >= MIN_PERCENT_NUTRIENT_COUNT;
 }
 
-/** The first keyword decides: `Fertilizer recommendation based on soil test` is advice. */
-function findTopic({ tokens }) {
-  return tokens.find(({ type }) => type === 'soil' || type === 'advice')?.type;
+/** `Soil test based fertilizer recommendation` is advice. */
+function findTopic(cell) {
+  return TOPICS.find((topic) => hasToken(cell, topic));
 }
 
 /** Returns 'soil' or 'advice' for the page as a whole, or undefined when nothing says. */
@@ -46,5 +48,10 @@ export function findPageTopic(tables, cells) {
 export function findTableTopic(entries, cells) {
   if (isProductAnalysis(entries)) return 'advice';
   if (hasSoilEvidence(entries)) return 'soil';
-  return getLast(findCellsAbove(entries, cells).map(findTopic).filter(Boolean));
+
+  const [{ label }] = entries;
+  const captions = findNearLine(cells, label, MAX_LINE_OFFSET).filter(
+    (cell) => cell.right <= label.left,
+  );
+  return getLast([...findCellsAbove(entries, cells), ...captions].map(findTopic).filter(Boolean));
 }

@@ -86,10 +86,10 @@ function isInOwnRow({ row, quantity }) {
   return isOwnClass || getRowOffset(row.label, quantity) <= MAX_ALIGNED_OFFSET;
 }
 
-function createEntry(row, candidate, doubts) {
-  if (!candidate) return { ...row, quantity: null, doubts: [] };
+function createEntry({ label, tokens }, candidate, doubts) {
+  if (!candidate) return { label, tokens, quantity: null, doubts: [] };
   const rowDoubts = isInOwnRow(candidate) ? doubts : [...doubts, 'misalignedValue'];
-  return { ...row, quantity: candidate.quantity, doubts: rowDoubts };
+  return { label, tokens, quantity: candidate.quantity, doubts: rowDoubts };
 }
 
 /** Returns the best aligned candidate of `row`. A `1` comes last: a table rule is often read so. */

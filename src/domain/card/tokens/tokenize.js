@@ -2,7 +2,7 @@ import { convertKannadaDigits } from '../../numbers.js';
 import { isWithinEditDistance, matchAt } from '../strings.js';
 import { matchLabel, PARAMETER_NAMES } from './matchLabel.js';
 import { matchQuantity } from './matchQuantity.js';
-import { LETTERS, TERMS } from './vocabulary.js';
+import { CODE_TERM, LETTERS, WORD_TERMS } from './vocabulary.js';
 
 const REPLACEMENTS = [
   [/[\u2010-\u2015−⁻~]/g, '-'],
@@ -17,6 +17,7 @@ const REPLACEMENTS = [
 /** Most words match, and skip the replacements. */
 const PLAIN_WORD = /^(?:[\w()/<>%-]\.?)+$/;
 
+const DIGIT = /\d/y;
 const SEPARATOR = /[:=]/y;
 /** An unknown word, digits that form no quantity, or the dashes of a blank cell. */
 const OTHER_TEXT = new RegExp(`[${LETTERS}][${LETTERS}\\d_]*|\\d[\\d.,]*|--+`, 'iy');
@@ -38,7 +39,8 @@ export function normalizeText(text) {
 }
 
 function matchKeyword(text, index) {
-  for (const { pattern, token } of TERMS) {
+  const terms = matchAt(DIGIT, text, index) ? [CODE_TERM] : WORD_TERMS;
+  for (const { pattern, token } of terms) {
     const match = matchAt(pattern, text, index);
     if (match) return { text: match[0], ...token };
   }

@@ -64,11 +64,10 @@ const HEADER_TERMS = [
   ),
 ];
 
-/** Numbers that are no measurement: dates, ratios, grades, temperatures and method codes. */
-const CODE_TERM = defineTerm(
+/** Numbers that are no measurement: dates, ratios, grades and temperatures. */
+export const CODE_TERM = defineTerm(
   { type: 'code' },
   /\d+(?:[-/:]\d+){2,}|\d+\.\d+\.\d{4}|1 ?: ?\d[\d.]*|\d\d ?(?:°|deg\.?) ?c?|\d\d ?c/,
-  /is ?:? ?\d{4,}/,
 );
 
 /** Phrases that contain the name of a parameter and mean something else. */
@@ -82,7 +81,7 @@ const OTHER_SUBJECT_TERM = defineTerm(
 
 const ADVICE_TERM = defineTerm(
   { type: 'advice' },
-  /recommend\w*|appl(?:y|ied|ication)|dos(?:e|es|age)|require\w+|advice|basal|uptake/,
+  /recommend\w*|appl(?:y|ied|ication)|dos(?:e|es|age)|require\w+|advice|basal|uptake|^crops?$/,
   /ferti[l1i]i[sz]ers?|manures?|(?:vermi)?compost|fym|urea|dap|mop|ssp|borax|muriate of potash/,
   /(?:zinc|copper|iron|ferrous|manganese|potassium) sul(?:ph|f)ate|sul(?:ph|f)ate of potash/,
   /(?:super|rock|\w*ammonium) ?phosphate|ಶಿಫಾರಸ\S*|ರಸಗೊಬ್ಬರ\S*|ಗೊಬ್ಬರ\S*/,
@@ -97,9 +96,11 @@ const QUALIFIER_TERM = defineTerm(
   /(?:organic|org)(?!\.?[ -]?c\b)/,
 );
 
-/** In order of precedence. */
-export const TERMS = [
-  CODE_TERM,
+/** Words that may stand between a parameter's name and its value. */
+const FILLER_TERM = defineTerm({ type: 'filler' }, /content|level|status/);
+
+/** The terms that do not start with a digit, in order of precedence. */
+export const WORD_TERMS = [
   OTHER_SUBJECT_TERM,
   SOIL_TERM,
   ...HEADER_TERMS,
@@ -107,4 +108,5 @@ export const TERMS = [
   ...UNIT_TERMS,
   ...RATING_TERMS,
   QUALIFIER_TERM,
+  FILLER_TERM,
 ];
