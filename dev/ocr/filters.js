@@ -1,4 +1,4 @@
-/** Filters over grey pixels in row order. An `offset` of 1 is horizontal, and of the width vertical. */
+// Filters over grey pixels in row order. An offset of 1 is one column, and of the width one row.
 
 /** Branch-free, because `Math.max` mispredicts on noisy pixels. */
 function getMaxByte(first, second) {

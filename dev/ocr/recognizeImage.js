@@ -3,7 +3,10 @@ import Tesseract from 'tesseract.js';
 import { mapRecognitionResult } from './mapRecognitionResult.js';
 import { prepareImage } from './prepareImage.js';
 
-/** `assetPaths` holds tesseract.js path options. Any that is needed but absent defaults to a CDN. */
+/** White pixels around the image. Tesseract prints errors for marks at the very edge. */
+const BORDER_WIDTH = 80;
+
+/** `assetPaths` holds the path options of tesseract.js, which otherwise default to a CDN. */
 export async function createOcrWorker(assetPaths) {
   const worker = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
     ...assetPaths,
@@ -21,10 +24,15 @@ export async function createOcrWorker(assetPaths) {
 }
 
 function encodePgm({ pixels, width, height }) {
-  const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
-  const bytes = new Uint8Array(header.length + pixels.length);
+  const paddedWidth = width + 2 * BORDER_WIDTH;
+  const paddedHeight = height + 2 * BORDER_WIDTH;
+  const header = new TextEncoder().encode(`P5\n${paddedWidth} ${paddedHeight}\n255\n`);
+  const bytes = new Uint8Array(header.length + paddedWidth * paddedHeight).fill(255);
   bytes.set(header);
-  bytes.set(pixels, header.length);
+  for (let row = 0; row < height; row += 1) {
+    const offset = header.length + (row + BORDER_WIDTH) * paddedWidth + BORDER_WIDTH;
+    bytes.set(pixels.subarray(row * width, (row + 1) * width), offset);
+  }
   return bytes;
 }
 

@@ -9,20 +9,13 @@ const EVIDENCE_REASONS = [
   'convertedFromAcre',
   'convertedFromElement',
   'ratingConflict',
+  'ratingOnly',
   'misalignedValue',
 ];
 
 /** Returns whether a second recognition could change the dose. A printed class confirms itself. */
 export function needsSecondReading({ fields }) {
   return NUTRIENT_IDS.some((id) => !fields[id]?.range || fields[id].uncertainty);
-}
-
-function hasSameValue(first, second) {
-  return (
-    first.value === second.value &&
-    first.range?.min === second.range?.min &&
-    first.range?.max === second.range?.max
-  );
 }
 
 function selectMoreConfident(first, second) {
@@ -32,19 +25,20 @@ function selectMoreConfident(first, second) {
 
 const getReason = (field) => field.uncertainty?.reason;
 
-function mergeFields(first, second) {
-  const fields = [first, second].filter(
-    (field) => field && !UNRELIABLE_REASONS.includes(getReason(field)),
-  );
-  const best = selectMoreConfident(first, second);
-  if (fields.length < 2 || best.uncertainty) return best;
+function hasEvidenceAgainst(field, number) {
+  if (!EVIDENCE_REASONS.includes(getReason(field))) return false;
+  return parseNumber(field.uncertainty.printedText ?? '') === number;
+}
 
-  const isSameNumber = (field) => parseNumber(field.uncertainty.printedText) === best.value;
-  const informed = fields.find(
-    (field) => EVIDENCE_REASONS.includes(getReason(field)) && isSameNumber(field),
-  );
-  if (informed) return informed;
-  if (hasSameValue(first, second) || best.range) return best;
+function mergeFields(first, second) {
+  const best = selectMoreConfident(first, second);
+  const other = best === first ? second : first;
+  if (!other || best.value === null) return best;
+  if (hasEvidenceAgainst(other, best.value)) return other;
+
+  const isContradicted =
+    other.value !== best.value && !UNRELIABLE_REASONS.includes(getReason(other));
+  if (!isContradicted || best.uncertainty) return best;
 
   const { confidence, reason } = assessDoubts(['repairedValue'], false);
   return {

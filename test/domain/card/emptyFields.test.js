@@ -20,6 +20,7 @@ describe('a blank nitrogen value stays empty', () => {
     [['Available Nitrogen (N)', '', '280 - 560 kg/ha']],
     [['Available Nitrogen (N) -- kg/ha 280-560']],
     [['Available Nitrogen (N)', '--', '326']],
+    [['Available Nitrogen (N) Range: = 280']],
     [['Available Nitrogen (N)', '', 'kg/ha', 'Urea', '326 kg/ha']],
     [['Available Nitrogen (N)', '', 'Survey No', '326']],
     [['Available Nitrogen (N)', '', 'Calcium', '326']],

@@ -86,6 +86,29 @@ test('doubts a value that lies between two rows', () => {
   expect(summarizeFields(parseCard(result)).n).toBe('250 (misalignedValue)');
 });
 
+test.each([-0.09, 0.09])('follows rows of level words that slope by %d', (slope) => {
+  const result = mapPoints(CLEAR_CARD_RESULT, ({ x, y }, { frame }) => ({
+    x,
+    y: y + slope * frame.left,
+  }));
+
+  expect(summarizeFields(parseCard(result))).toEqual({ oc: '0.42', n: '250', p: '30', k: '400' });
+});
+
+test.each([-32, -24, 24, 32])(
+  'trusts no value of a column displaced by %d px of a 32 px row',
+  (offset) => {
+    const result = mapPoints(CLEAR_CARD_RESULT, ({ x, y }, { text }) => ({
+      x,
+      y: Number(text) ? y + offset : y,
+    }));
+
+    const fields = Object.values(parseCard(result).fields);
+
+    expect(fields.filter((field) => field && !field.uncertainty)).toEqual([]);
+  },
+);
+
 test.each([
   [5, 0],
   [-5, 0],

@@ -13,6 +13,12 @@ test.each([
   ['prefers a plausible number', ['315'], ['31.5'], '31.5'],
   ['keeps a unit that only one sees', ['20'], ['20', 'kg/acre'], '49.4 (convertedFromAcre)'],
   ['keeps a conflict that only one sees', ['81.5'], ['81.5', 'Low'], '81.5 (ratingConflict)'],
+  [
+    'keeps the word where one sees ppm',
+    ['31.5', 'Medium'],
+    ['31.5 ppm', 'Medium'],
+    'medium (ratingOnly)',
+  ],
   ['drops a number that the other sees in ppm', ['31.5'], ['31.5', 'ppm'], undefined],
 ])('%s', (_, firstCells, secondCells, expected) => {
   const reading = mergeRows(['Phosphorus', ...firstCells], ['Phosphorus', ...secondCells]);

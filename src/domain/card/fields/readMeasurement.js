@@ -4,7 +4,7 @@ import { readNumber } from './readNumber.js';
 import { readRange, repairClass } from './readRange.js';
 
 const MIN_RANGE_PEER_COUNT = 3;
-const MIN_DAMAGED_PEER_COUNT = 3;
+const MIN_DAMAGED_PEER_COUNT = 2;
 const MIN_DAMAGED_PEER_SHARE = 1 / 3;
 
 /** Printed units that are accepted in place of a parameter's own. */
@@ -27,7 +27,7 @@ function repairNumberToClass({ label, tokens, quantity }) {
   return joinedClass || repairClass(label.parameterId, quantity);
 }
 
-/** Where many numbers are visibly misread, one that looks intact may have a wrong digit too. */
+/** Where many numbers are visibly misread or displaced, one that looks right may be so too. */
 function isPoorlyRecognized(peers) {
   const damagedPeers = peers.filter(hasNumber).filter(({ label, tokens, quantity }) => {
     const number = readNumber({ label, tokens, quantity, peers });

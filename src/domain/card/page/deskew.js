@@ -74,6 +74,14 @@ function fitRows(centres, slopes) {
   return { slope, divergence: slope === firstSlope ? firstDivergence : fitDivergence(slope) };
 }
 
+function fitPage(centres, angle) {
+  if (angle === null) return fitRows(centres, UNKNOWN_SLOPES);
+
+  const fit = fitRows(centres, RESIDUAL_SLOPES);
+  // Exactly level words on sloping rows mean that the corner points only repeat the frames.
+  return angle === 0 && fit.slope !== 0 ? fitRows(centres, UNKNOWN_SLOPES) : fit;
+}
+
 /**
  * Removes rotation and perspective, so that the words of a printed row share one `y`. Returns
  * `{ text, left, right, y, height }` in units of the median word height.
@@ -82,7 +90,7 @@ export function deskewWords(words) {
   const textHeight = getMedian(words.map((word) => word.height));
   const angle = findTextAngle(words);
   const centres = normalizeCentres(words, angle ?? 0, textHeight);
-  const { slope, divergence } = fitRows(centres, angle === null ? UNKNOWN_SLOPES : RESIDUAL_SLOPES);
+  const { slope, divergence } = fitPage(centres, angle);
 
   return words.map(({ text, width, height }, index) => ({
     text,

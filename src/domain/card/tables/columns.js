@@ -1,4 +1,4 @@
-import { findMinBy, isMajority } from '../collections.js';
+import { findMinBy, getLast, isMajority } from '../collections.js';
 import { getBounds, getHorizontalGap } from '../page/geometry.js';
 import { findNearestHeader } from './headers.js';
 
@@ -15,7 +15,10 @@ export function isPartOfText({ cell, index }) {
   if (index === 0) return LABEL_TYPES.includes(cell.tokens[1]?.type);
 
   const previous = cell.tokens[index - 1];
-  if (previous.type === 'separator') return cell.tokens[index - 2]?.role === 'reference';
+  if (previous.type === 'separator') {
+    const words = cell.tokens.slice(0, index).filter(({ type }) => type !== 'separator');
+    return getLast(words)?.role === 'reference';
+  }
   if (previous.type === 'header') return previous.role !== 'value';
   return previous.type === 'text' && previous.text.length > 1 && !previous.isBracketed;
 }

@@ -23,12 +23,8 @@ function readTables(page) {
   const rowTables = groupLabelColumns(page)
     .map((labelColumn) => buildRows(labelColumn, page))
     .map((rows) => readValueColumn(rows, findHeaders(rows, page.cells)));
-  const rowLabels = new Set(
-    rowTables
-      .flat()
-      .filter(hasValue)
-      .map(({ label }) => label),
-  );
+  const rowEntries = rowTables.flat().filter(hasValue);
+  const rowLabels = new Set(rowEntries.map(({ label }) => label));
   const stackedTables = readStackedValues(page).filter(
     (entries) => countValues(entries) > entries.filter(({ label }) => rowLabels.has(label)).length,
   );
