@@ -9,8 +9,8 @@ const PREVIOUS_CALL_TIMEOUT_MS = 3_000;
 
 /** Clockwise degrees. A sideways photo is more common than an upside-down one. */
 const ROTATIONS = [0, 90, 270, 180];
-/** This many parameters prove the orientation, so no further rotation is tried. */
-const SUFFICIENT_PARAMETER_COUNT = 2;
+/** Two certain or three uncertain fields prove the orientation, so no further one is tried. */
+const SUFFICIENT_SCORE = 1.5;
 
 const ABORTED_SCAN = { outcome: 'unread', imageUri: null, reading: EMPTY_READING };
 
@@ -18,8 +18,12 @@ const lastCallByRecognizer = new WeakMap();
 
 const ignoreError = () => {};
 
-function countParameters({ fields, unreadReasons }) {
-  return Object.values(fields).filter(Boolean).length + Object.keys(unreadReasons).length;
+function scoreReading({ fields, unreadReasons }) {
+  const confidenceSum = Object.values(fields).reduce(
+    (sum, field) => sum + (field?.confidence ?? 0),
+    0,
+  );
+  return confidenceSum + Object.keys(unreadReasons).length;
 }
 
 /** Resolves the recognizer's result, or null when it fails. */
@@ -49,14 +53,14 @@ async function readRotations(sourceUri, recognizer, images, onProgress) {
     const uri = rotation === 0 ? baseUri : await images.encodeForRecognition(baseUri, rotation);
     const result = await recognizeImage(uri, recognizer, images);
     const reading = parseCard(result);
-    if (countParameters(reading) <= countParameters(scan.reading)) continue;
+    if (scoreReading(reading) <= scoreReading(scan.reading)) continue;
 
     const uprightRotation = (rotation + findUprightRotation(result)) % 360;
     const imageUri =
       uprightRotation === 0 ? unreadUri : await images.encodeForStorage(baseUri, uprightRotation);
     scan = { outcome: 'read', imageUri, reading };
     onProgress(scan);
-    if (countParameters(reading) >= SUFFICIENT_PARAMETER_COUNT) break;
+    if (scoreReading(reading) >= SUFFICIENT_SCORE) break;
   }
   return scan;
 }

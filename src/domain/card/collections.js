@@ -14,6 +14,7 @@ export function findMinBy(items, getKey) {
 }
 
 export function getMedian(numbers) {
+  if (numbers.length === 1) return numbers[0];
   return new Float64Array(numbers).sort()[Math.floor(numbers.length / 2)];
 }
 

@@ -115,3 +115,7 @@ describe('rating words', () => {
 test('doubts a nutrient on a page with no other sign of a soil test', () => {
   expect(readRows(['Nitrogen: 250 kg/ha'])).toEqual({ n: '250 (weakLabel)' });
 });
+
+test('does not repair a number beside a symbol that stands alone', () => {
+  expect(readRows(['Soil test'], ['(0c) 01'])).toEqual({});
+});

@@ -1,4 +1,5 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
+import { isName } from '../tables/labels.js';
 import { isMacronutrient } from '../tables/units.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { convertUnits, rateMeasurement } from './convertUnits.js';
@@ -35,19 +36,21 @@ function hasUnreadUnit(entry) {
   );
 }
 
+/** A doubtful value needs a sure position, and a printed name or other rows to vouch for it. */
+function supportsDoubtfulValue({ label, doubts, peers }, measurement) {
+  return doubts.length === 0 && (isName(label) || peers.length > 0 || measurement.range !== null);
+}
+
 function readConvertedMeasurement(entry) {
   const printed = readMeasurement(entry);
   if (!printed) return null;
 
-  const isLabelWeak =
-    entry.doubts.includes('weakLabel') || (!printed.range && hasUnreadUnit(entry));
-  // A doubtful value under a doubtful label is a guess.
-  if (isLabelWeak && printed.doubts.length > 0) return null;
+  const isUnitUnread = !printed.range && hasUnreadUnit(entry);
+  const isDoubtful = printed.doubts.length > 0;
+  if (isDoubtful && (isUnitUnread || !supportsDoubtfulValue(entry, printed))) return null;
 
-  const measurement = convertUnits(
-    entry,
-    isLabelWeak ? { ...printed, doubts: ['weakLabel'] } : printed,
-  );
+  const doubts = isUnitUnread ? ['weakLabel'] : printed.doubts;
+  const measurement = convertUnits(entry, { ...printed, doubts });
   const highestValue = measurement.value ?? measurement.range.max ?? measurement.range.min;
   return highestValue <= SOIL_PARAMETERS[entry.label.parameterId].max ? measurement : null;
 }

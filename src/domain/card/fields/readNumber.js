@@ -27,7 +27,7 @@ function isTypical(parameterId, value) {
 
 const countDecimals = ({ quantity }) => DECIMALS.exec(quantity.text)?.[1].length ?? 0;
 
-/** Returns the integer with as many decimals as the rest of its column, if that makes it typical. */
+/** Returns the integer with the decimal count of its column, if that makes it typical. */
 function restoreDecimalPoint(entry) {
   const decimalCounts = entry.peers.map(countDecimals).filter((count) => count > 0);
   const decimalCount = getMedian(decimalCounts);
@@ -43,7 +43,7 @@ function restoreDecimalPoint(entry) {
   return isSupported && isTypical(parameterId, value) ? value : null;
 }
 
-/** Returns whether an integer stands where a decimal is expected, and no rating word confirms it. */
+/** Returns whether an integer stands where a decimal is expected. */
 function lacksDecimals(entry) {
   const { parameterId } = entry.label;
   if (FRACTIONAL_IDS.includes(parameterId)) return true;

@@ -24,7 +24,7 @@ export function isPartOfText({ cell, index }) {
 }
 
 /**
- * Returns the quantities of a row that could be its value. `leadingTokens` stand between the label's
+ * Returns the quantities that could be a row's value. `leadingTokens` stand between the label's
  * cell and the quantity, and `isDirect` says that none of them is an unknown word.
  */
 function findCandidates(row) {

@@ -38,7 +38,7 @@ function getHeaderRole({ type, role }) {
   return type === 'rating' ? 'reference' : role;
 }
 
-/** Returns the column headers `{ role, left, right, y }` on the nearest header line above `rows`. */
+/** Returns the headers `{ role, left, right, y }` on the nearest header line above `rows`. */
 export function findHeaders(rows, cells) {
   const headers = findCellsAbove(rows, cells)
     .filter((cell) => cell.tokens.length <= MAX_HEADER_TOKEN_COUNT)

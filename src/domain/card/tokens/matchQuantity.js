@@ -82,6 +82,7 @@ function matchWholeQuantity(text, index) {
  * or a `range`. `isRepaired` marks a letter read as a digit, a lost mark or an attached one.
  */
 export function matchQuantity(text, index) {
+  if (!DIGIT.test(text)) return null;
   const quantity = matchBrokenQuantity(text, index) ?? matchWholeQuantity(text, index);
   return quantity && { type: 'quantity', ...quantity };
 }

@@ -13,7 +13,7 @@ function defineUnit(unit, ...patterns) {
   return defineTerm({ type: 'unit', unit }, ...withExponent);
 }
 
-/** Matches `kg/`, `Kgs per` and `kg P/` before `area`. The slash is often lost or read as a letter. */
+/** Matches `kg/`, `Kgs per` and `kg P/` before `area`. The slash is often lost or misread. */
 function createKgPerPattern(area) {
   return new RegExp(
     `k ?[gqe]s?\\.? ?(?:(?:[npk]|p2[o0]5|k2[o0]) ?)?(?:[/il1'|]|per)? ?${area.source}`,
