@@ -23,7 +23,7 @@ export default {
   'step.3': 'Dose',
   'step.progress': 'Step {step} of {total}',
 
-  'home.question': 'How much fertilizer do you need?',
+  'home.question': 'How much fertilizer to buy?',
   'home.scan': 'Scan card',
   'home.upload': 'Upload image',
   'home.manual': 'Enter values manually',

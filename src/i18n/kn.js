@@ -165,7 +165,7 @@ export default {
   'result.savedWithoutPhoto': 'ವರದಿ ಉಳಿಸಲಾಗಿದೆ, ಆದರೆ ಫೋಟೋ ಉಳಿಸಲು ಆಗಲಿಲ್ಲ.',
   'result.saveFailed': 'ಉಳಿಸಲು ಆಗಲಿಲ್ಲ. ಫೋನಿನಲ್ಲಿ ಜಾಗ ತುಂಬಿರಬಹುದು. ಜಾಗ ಖಾಲಿ ಮಾಡಿ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
   'result.goToHistory': 'ವರದಿಗಳನ್ನು ನೋಡಿ',
-  'result.nextCard': 'ಮುಂದಿನ ಕಾರ್ಡ್',
+  'result.nextCard': 'ಹೊಸ ಕಾರ್ಡ್',
 
   'dose.play': 'ಗೊಬ್ಬರದ ಪ್ರಮಾಣ ಕೇಳಿ',
   'dose.buy': 'ಏನು ಖರೀದಿಸಬೇಕು',

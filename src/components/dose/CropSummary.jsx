@@ -7,15 +7,24 @@ import CropPicture from '../illustrations/CropPicture.jsx';
 
 /** The crop, variant and size of a recommendation, in text of `color`. */
 export default function CropSummary({ recommendation, color }) {
-  const { formatCrop, formatSize } = useTranslation();
+  const { formatSize, getRowText, getShortName } = useTranslation();
+  const crop = getCrop(recommendation.cropId);
+  const variant = getRowText(crop, 'variant');
   return (
     <View accessible style={styles.row}>
-      <CropPicture speciesId={getCrop(recommendation.cropId).speciesId} />
+      <CropPicture speciesId={crop.speciesId} size="large" />
       <View style={styles.texts}>
         <AppText bold size="title" color={color}>
-          {formatCrop(recommendation.cropId)}
+          {getShortName(crop)}
         </AppText>
-        <AppText color={color}>{formatSize(recommendation)}</AppText>
+        {variant && (
+          <AppText size="small" color={color}>
+            {variant}
+          </AppText>
+        )}
+        <AppText bold color={color}>
+          {formatSize(recommendation)}
+        </AppText>
       </View>
     </View>
   );

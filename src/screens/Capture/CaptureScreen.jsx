@@ -1,9 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Screen from '../../components/frame/Screen.jsx';
-import Notice from '../../components/Notice.jsx';
-import { spacing, tones } from '../../constants/theme.js';
 import { useAdapters } from '../../context/AdaptersContext.js';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
@@ -73,20 +70,12 @@ export default function CaptureScreen({ navigation }) {
     >
       {permission === 'granted' && isFocused && (
         <Viewfinder
+          errorText={imageError && t(imageError)}
           onCapture={showPhoto}
           onFailure={() => setHasFailed(true)}
           onUpload={uploadImage}
         />
       )}
-      {imageError && (
-        <View style={styles.error}>
-          <Notice tone={tones.error} text={t(imageError)} />
-        </View>
-      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { position: 'absolute', top: spacing.sm, left: spacing.lg, right: spacing.lg },
-});

@@ -1,23 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
-import { colors, pictureSizes, spacing } from '../../constants/theme.js';
+import Notice from '../../components/Notice.jsx';
+import { colors, pictureSizes, spacing, tones } from '../../constants/theme.js';
 import { useTranslation } from '../../context/SettingsContext.jsx';
 
 const CARD_ASPECT_RATIO = 1.41;
 const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
 
 /** Dims the live view around a card-shaped opening. `children` go below the opening. */
-export default function CardFrame({ children }) {
+export default function CardFrame({ errorText, children }) {
   const { t } = useTranslation();
   return (
     <View style={StyleSheet.absoluteFill}>
       <View style={[styles.shade, styles.top]}>
-        <AppText bold centered size="title" color={colors.textOnDark}>
-          {t('capture.instruction')}
-        </AppText>
-        <AppText centered color={colors.textOnDark}>
-          {t('capture.hint')}
-        </AppText>
+        {errorText ? (
+          <Notice tone={tones.error} text={errorText} />
+        ) : (
+          <>
+            <AppText bold centered size="title" color={colors.textOnDark}>
+              {t('capture.instruction')}
+            </AppText>
+            <AppText centered color={colors.textOnDark}>
+              {t('capture.hint')}
+            </AppText>
+          </>
+        )}
       </View>
       <View style={styles.middle}>
         <View style={[styles.shade, styles.side]} />

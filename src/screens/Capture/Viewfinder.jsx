@@ -13,7 +13,7 @@ import CardFrame from './CardFrame.jsx';
 /** A capture can stay pending for ever on Android. */
 const CAPTURE_TIMEOUT_MS = 10_000;
 
-export default function Viewfinder({ onCapture, onFailure, onUpload }) {
+export default function Viewfinder({ errorText, onCapture, onFailure, onUpload }) {
   const { t } = useTranslation();
   const { CameraPreview } = useAdapters().camera;
   const cameraRef = useRef(null);
@@ -33,7 +33,7 @@ export default function Viewfinder({ onCapture, onFailure, onUpload }) {
         onError={onFailure}
         style={styles.fill}
       />
-      <CardFrame>
+      <CardFrame errorText={errorText}>
         <View style={styles.controls}>
           <QuickAction
             icon="image"

@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,
-    borderWidth: 0,
   },
   name: { alignSelf: 'stretch' },
 });

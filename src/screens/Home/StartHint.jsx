@@ -19,22 +19,20 @@ export default function StartHint() {
         <Icon name="arrow-forward" size="small" />
         <FertilizerBag fertilizerId="urea" size="large" />
       </View>
-      <Caption centered color={colors.hero}>
-        {t('home.hint')}
-      </Caption>
+      <Caption centered>{t('home.hint')}</Caption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.sm,
+  hint: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  pictures: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xl,
-    borderRadius: radii.card,
+    borderRadius: radii.pill,
     backgroundColor: colors.primaryTint,
   },
-  pictures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
 });

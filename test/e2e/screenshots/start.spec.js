@@ -1,4 +1,3 @@
-import { SAMPLE_REPORTS } from '../../../dev/sampleReports.js';
 import { defineScreenshots } from '../support/defineScreenshots.js';
 
 const TEXT_FILE = { name: 'card.txt', mimeType: 'text/plain', buffer: Buffer.from('card') };
@@ -63,15 +62,14 @@ defineScreenshots('processing', async ({ app, capture }) => {
 
 defineScreenshots('recovery', async ({ app, page, capture }) => {
   await app.open({
-    reports: [{ ...SAMPLE_REPORTS[0], imageUri: 'sample-1.jpg' }],
-    modifyAdapters: ({ files }) => {
-      files.getImageUri = () => {
+    modifyAdapters: ({ camera }) => {
+      camera.CameraPreview = () => {
         throw new Error('Simulated render error');
       };
     },
   });
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
-  await app.getReportCards().click();
+  await app.pressButton('home.scan');
   await app.getText('recovery.title').waitFor();
   await capture('recovery');
 });

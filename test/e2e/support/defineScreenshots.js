@@ -32,6 +32,16 @@ function getHiddenHeight() {
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
+/** Repeats, because a virtualized list renders more rows as the viewport grows. */
+async function growViewportToContent(page) {
+  const hiddenHeight = await page.evaluate(getHiddenHeight);
+  if (hiddenHeight === 0) return;
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: height + hiddenHeight });
+  await page.waitForTimeout(ANIMATION_MS);
+  await growViewportToContent(page);
+}
+
 function createCapture(page, outputDirectory, { viewport, fontScale }) {
   async function saveScreenshot(name) {
     await page.waitForTimeout(ANIMATION_MS);
@@ -44,8 +54,7 @@ function createCapture(page, outputDirectory, { viewport, fontScale }) {
   return async function capture(name, { isLong } = {}) {
     await saveScreenshot(name);
     if (!isLong) return;
-    const height = viewport.height + (await page.evaluate(getHiddenHeight));
-    await page.setViewportSize({ ...viewport, height });
+    await growViewportToContent(page);
     await saveScreenshot(`${name}-full`);
     await page.setViewportSize(viewport);
   };
