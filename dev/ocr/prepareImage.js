@@ -1,4 +1,4 @@
-import { getMedian } from '../../src/domain/card/collections.js';
+import { getMedian } from '../../src/domain/collections.js';
 import { eraseRules } from './eraseRules.js';
 import { blurPixels, closePixels, dividePixels, mapLevels, sharpenPixels } from './filters.js';
 import { findComponents } from './findComponents.js';

@@ -13,7 +13,7 @@ const SUPPLY_STATUSES = { adverse: 'deficient', favourable: 'sufficient' };
  * The 12 parameters of a soil health card, in card order. All limits are inclusive and in `unit`.
  *
  * - `names`: lower-case label words. `element`: the symbol of an oxide's element.
- * - `min`, `max`: a valid value. `typicalMin`, `typicalMax`: a scanned value that raises no doubt.
+ * - `min`, `max`: a valid value. `typicalMin`, `typicalMax`: a scanned value that is plausible.
  * - `mediumMin`, `mediumMax`: the 'medium' rating.
  * - `criticalLimit`: the lowest value that is 'saline' or 'sufficient'.
  * - `classLimits`: the boundaries of the classes that an LRI card prints in place of a number.

@@ -88,7 +88,7 @@ export default {
   'uncertain.repairedValue':
     'This was unclear and looked like “{printedText}”, so check your card.',
   'uncertain.implausibleValue': 'A decimal point may be missing, so check your card.',
-  'uncertain.weakLabel': 'The name on this row was unclear, so check your card.',
+  'uncertain.weakLabel': 'The name or unit on this row was unclear, so check your card.',
   'uncertain.misalignedValue': 'This may be from another row or column, so check your card.',
   'uncertain.ratingOnly': 'Only the card’s word “{rating}” could be used, so check your card.',
   'uncertain.unsupportedUnit': 'The card gives ppm or mg/kg, not kg/ha, so tap its rating instead.',

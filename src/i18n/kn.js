@@ -84,7 +84,7 @@ export default {
     'ಕಾರ್ಡಿನಲ್ಲಿ {element} {printedText} ಎಂದಿದೆ, ಇಲ್ಲಿ {symbol} ಗೆ ಬದಲಿಸಲಾಗಿದೆ.',
   'uncertain.repairedValue': 'ಇದು ಸರಿಯಾಗಿ ಕಾಣದೆ “{printedText}” ಎಂಬಂತೆ ಕಂಡಿತು, ಕಾರ್ಡಿನಲ್ಲಿ ನೋಡಿ.',
   'uncertain.implausibleValue': 'ಅಂಕಿಯ ನಡುವಿನ ಚುಕ್ಕೆ ತಪ್ಪಿರಬಹುದು, ಕಾರ್ಡಿನಲ್ಲಿ ನೋಡಿ.',
-  'uncertain.weakLabel': 'ಈ ಸಾಲಿನ ಹೆಸರು ಸರಿಯಾಗಿ ಕಾಣಲಿಲ್ಲ, ಕಾರ್ಡಿನಲ್ಲಿ ನೋಡಿ.',
+  'uncertain.weakLabel': 'ಈ ಸಾಲಿನ ಹೆಸರು ಅಥವಾ ಅಳತೆ ಸರಿಯಾಗಿ ಕಾಣಲಿಲ್ಲ, ಕಾರ್ಡಿನಲ್ಲಿ ನೋಡಿ.',
   'uncertain.misalignedValue': 'ಇದು ಪಕ್ಕದ ಸಾಲಿನ ಅಂಕಿ ಇರಬಹುದು, ಕಾರ್ಡಿನಲ್ಲಿ ನೋಡಿ.',
   'uncertain.ratingOnly': 'ಕಾರ್ಡಿನ “{rating}” ಎಂಬ ಪದ ಮಾತ್ರ ಬಳಸಲಾಗಿದೆ, ಕಾರ್ಡಿನಲ್ಲಿ ನೋಡಿ.',
   'uncertain.unsupportedUnit': 'ಕಾರ್ಡಿನಲ್ಲಿ ಇದು ಕೆಜಿ/ಹೆ ಬದಲು ppm ಅಥವಾ mg/kg ನಲ್ಲಿದೆ, ಹಾಗಾಗಿ ಅದರ ಮಟ್ಟ ಒತ್ತಿ.',

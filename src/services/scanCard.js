@@ -12,7 +12,7 @@ const ROTATIONS = [0, 90, 270, 180];
 /** Two certain or three uncertain fields prove the orientation, so no further one is tried. */
 const SUFFICIENT_SCORE = 1.5;
 
-const ABORTED_SCAN = { outcome: 'unread', imageUri: null, reading: EMPTY_READING };
+const EMPTY_SCAN = { outcome: 'unread', imageUri: null, reading: EMPTY_READING };
 
 const lastCallByRecognizer = new WeakMap();
 
@@ -84,20 +84,24 @@ function waitForAbort(signal) {
  * a temporary JPEG in the orientation that was read.
  */
 export async function scanCard(sourceUri, { recognizer, imageProcessor, files }, signal) {
-  if (signal?.aborted) return ABORTED_SCAN;
+  if (signal?.aborted) return EMPTY_SCAN;
 
   const images = createScanImages({ imageProcessor, files });
-  let bestScan = { outcome: 'undecodable', imageUri: null, reading: EMPTY_READING };
-  const work = readAndVerify(sourceUri, recognizer, images, (scan) => {
+  let bestScan = EMPTY_SCAN;
+  const scanPromise = readAndVerify(sourceUri, recognizer, images, (scan) => {
     bestScan = scan;
+  }).catch(() => {
+    if (bestScan === EMPTY_SCAN) bestScan = { ...EMPTY_SCAN, outcome: 'undecodable' };
   });
   // After a timeout or a failed transform, the best result so far is the outcome.
-  await withTimeout(Promise.race([work, waitForAbort(signal)]), SCAN_TIMEOUT_MS).catch(ignoreError);
+  await withTimeout(Promise.race([scanPromise, waitForAbort(signal)]), SCAN_TIMEOUT_MS).catch(
+    ignoreError,
+  );
 
   const finalScan = bestScan;
   await images.close(finalScan.imageUri);
   if (!signal?.aborted) return finalScan;
 
   if (finalScan.imageUri) await files.deleteTemporaryFile(finalScan.imageUri);
-  return ABORTED_SCAN;
+  return EMPTY_SCAN;
 }

@@ -79,6 +79,15 @@ test.each([
   expect(screen.getByText(UNREAD_MESSAGE)).toBeOnTheScreen();
 });
 
+test('opens Review with the unread message when decoding never ends', async () => {
+  phone.imageProcessor.transformImage.mockReturnValue(new Promise(() => {}));
+  await uploadCard();
+
+  await advanceTime(20_000);
+
+  expect(screen.getByText(UNREAD_MESSAGE)).toBeOnTheScreen();
+});
+
 test('discards a result that arrives after the timeout', async () => {
   recognizeAfter(21_000);
   await uploadCard();

@@ -71,7 +71,7 @@ describe('reading', () => {
     expect(recognize).toHaveBeenCalledTimes(1);
   });
 
-  test('doubts a number that a second recognition contradicts', async () => {
+  test('flags a number that a second recognition contradicts', async () => {
     recognize.mockResolvedValueOnce(CLEAR_CARD_RESULT);
     recognize.mockResolvedValueOnce(createRecognitionResult([['Available Nitrogen', '290']]));
 

@@ -1,6 +1,7 @@
 import { NUTRIENT_IDS } from '../../data/soilParameters.js';
+import { mapIds } from '../collections.js';
 import { parseNumber } from '../numbers.js';
-import { assessDoubts } from './fields/doubts.js';
+import { assessConfidence } from './fields/uncertainty.js';
 
 /** A field with one of these reasons has no number that could contradict another reading. */
 const UNRELIABLE_REASONS = ['implausibleValue', 'ratingOnly'];
@@ -40,7 +41,7 @@ function mergeFields(first, second) {
     other.value !== best.value && !UNRELIABLE_REASONS.includes(getReason(other));
   if (!isContradicted || best.uncertainty) return best;
 
-  const { confidence, reason } = assessDoubts(['repairedValue'], false);
+  const { confidence, reason } = assessConfidence(['repairedValue'], false);
   return {
     ...best,
     confidence,
@@ -51,11 +52,11 @@ function mergeFields(first, second) {
 function mergeExtras(first, second) {
   const best = selectMoreConfident(first, second);
   if (!first || !second || first.status === second.status) return best;
-  return { ...best, confidence: assessDoubts(['repairedValue'], false).confidence };
+  return { ...best, confidence: assessConfidence(['repairedValue'], false).confidence };
 }
 
 function mergeById(first, second, merge) {
-  return Object.fromEntries(Object.keys(first).map((id) => [id, merge(first[id], second[id])]));
+  return mapIds(Object.keys(first), (id) => merge(first[id], second[id]));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { EXTRA_PARAMETER_IDS, NUTRIENT_IDS } from '../../data/soilParameters.js';
-import { findMinBy } from './collections.js';
+import { findMinBy, mapIds } from '../collections.js';
 import { findCardNumber, findTestDate } from './fields/cardDetails.js';
 import { readExtra } from './fields/readExtra.js';
 import { readField } from './fields/readField.js';
@@ -14,8 +14,6 @@ const FIELD_IDS = [...NUTRIENT_IDS, 'ph'];
 
 /** A water analysis lists potassium in ppm too, so one such row does not make a soil test. */
 const MIN_UNSUPPORTED_NUTRIENT_COUNT = 2;
-
-const mapIds = (ids, getValue) => Object.fromEntries(ids.map((id) => [id, getValue(id)]));
 
 export const EMPTY_READING = {
   fields: mapIds(FIELD_IDS, () => null),
@@ -32,7 +30,10 @@ function selectEntries(entries, parameterId) {
   const selected = candidates.filter(({ rank }) => rank === topRank);
   const printedTexts = new Set(selected.map(({ quantity }) => quantity?.text));
   if (printedTexts.size <= 1) return selected;
-  return selected.map((entry) => ({ ...entry, doubts: [...entry.doubts, 'misalignedValue'] }));
+  return selected.map((entry) => ({
+    ...entry,
+    uncertainties: [...entry.uncertainties, 'misalignedValue'],
+  }));
 }
 
 /**

@@ -1,14 +1,11 @@
 import { object } from 'yup';
 import { EXTRA_PARAMETER_IDS, NUTRIENT_IDS } from '../../data/soilParameters.js';
+import { mapIds } from '../collections.js';
 import { parseNumber } from '../numbers.js';
 import { getNutrientResult, MAX_NAME_LENGTH } from '../report/reportFormat.js';
 import { collapseWhitespace, normalizeText } from '../text.js';
 import { createRule, createTextRule } from './createRule.js';
 import { createEntry, getTextError } from './soilEntry.js';
-
-function mapIds(ids, getValue) {
-  return Object.fromEntries(ids.map((id) => [id, getValue(id)]));
-}
 
 export function convertReadingToSoilForm({ fields, extras, cardNumber, testDate }) {
   return {

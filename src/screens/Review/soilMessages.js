@@ -18,7 +18,6 @@ export function formatScanWarning(t, reading, parameterId, entry) {
   return t(`uncertain.${reason}`, {
     printedText,
     rating: printedRating && t(`status.${printedRating}`),
-    symbol: SOIL_PARAMETERS[parameterId].symbol,
-    element: parameterId.toUpperCase(),
+    ...SOIL_PARAMETERS[parameterId],
   });
 }

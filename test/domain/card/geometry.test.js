@@ -77,7 +77,7 @@ test('reads lines that have no geometry at all', () => {
   expect(summarizeFields(parseCard({ blocks: [{ lines }] }))).toEqual({ oc: '0.42', n: '250' });
 });
 
-test('doubts a value that lies between two rows', () => {
+test('flags a value that lies between two rows', () => {
   const result = mapPoints(CLEAR_CARD_RESULT, ({ x, y }, { text }) => ({
     x,
     y: text === '250' ? y + 15 : y,

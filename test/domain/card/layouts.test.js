@@ -148,11 +148,11 @@ test.each([
       ['West', '0.81', '410'],
     ],
   ],
-])('doubts the first of several samples %s', (_, rows) => {
+])('flags the first of several samples %s', (_, rows) => {
   expect(readRows(...rows)).toEqual({ oc: '0.42 (misalignedValue)', n: '250 (misalignedValue)' });
 });
 
-test('doubts a parameter that two equal tables report differently', () => {
+test('flags a parameter that two equal tables report differently', () => {
   expect(readRows(['Available N: 250'], [], ['Available N: 410'])).toEqual({
     n: '250 (misalignedValue)',
   });

@@ -77,7 +77,7 @@ test.each([
   );
 });
 
-test('doubts a range that spans several ratings', () => {
+test('flags a range that spans several ratings', () => {
   expect(readRows(...replaceCell('(N)', VALUE_INDEX, '>140')).n).toBe('>140 (repairedValue)');
 });
 
@@ -93,7 +93,7 @@ test('identifies a row that lost its label by its class', () => {
   expect(readRows(...replaceCell('(N)', LABEL_INDEX, '')).n).toBe('140-280');
 });
 
-test('doubts classes that lost every label', () => {
+test('flags classes that lost every label', () => {
   const rows = LRI_ROWS.map((row) => row.with(LABEL_INDEX, ''));
 
   expect(readRows(...rows).n).toBe('140-280 (weakLabel)');
@@ -116,7 +116,7 @@ test('reads nothing from the legend alone', () => {
   expect(readRows(...LEGEND_ROWS)).toEqual({});
 });
 
-test('doubts a number whose Kannada unit is unread', () => {
+test('flags a number whose Kannada unit is unread', () => {
   const rows = [
     ['mda (OC)', '0.42', 'Besm'],
     ['e9 mdws (N)', '112.5', '8.mo/a3d'],

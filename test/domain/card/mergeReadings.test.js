@@ -6,7 +6,7 @@ const mergeRows = (first, second) => mergeReadings(parseRow(first), parseRow(sec
 
 test.each([
   ['keeps a number that both give', ['31.5'], ['31.5'], '31.5'],
-  ['doubts a number on which they disagree', ['31.5'], ['81.5'], '31.5 (repairedValue)'],
+  ['flags a number on which they disagree', ['31.5'], ['81.5'], '31.5 (repairedValue)'],
   ['fills a gap from the second', [''], ['31.5'], '31.5'],
   ['keeps a number that the second misses', ['31.5'], [''], '31.5'],
   ['prefers a clean number to a repaired one', ['3l.5'], ['31.5'], '31.5'],
@@ -26,7 +26,7 @@ test.each([
   expect(summarizeFields(reading).p).toBe(expected);
 });
 
-test('doubts a status on which they disagree', () => {
+test('flags a status on which they disagree', () => {
   const { extras } = mergeRows(['Zinc', '0.3'], ['Zinc', '0.8']);
 
   expect(extras.zn).toEqual({ status: 'deficient', confidence: 0.55 });

@@ -68,7 +68,7 @@ describe('elemental P and K', () => {
     expect(readRows(...rows).k).toBe('240 (convertedFromElement)');
   });
 
-  test('doubts P when the rating word that would decide is unread', () => {
+  test('flags P when the rating word that would decide is unread', () => {
     const rows = [
       ['Available N', '250', 'Low'],
       ['Available P', '20', 'Mcd mm'],

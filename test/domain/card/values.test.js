@@ -68,7 +68,7 @@ describe('a lost decimal point', () => {
     expect(readRows(['Organic carbon', '42'])).toEqual({});
   });
 
-  test('in several rows casts doubt on the intact ones', () => {
+  test('in several rows flags the intact ones too', () => {
     const rows = [
       ['EC', '031'],
       ['Zinc', '094'],
@@ -112,7 +112,7 @@ describe('rating words', () => {
   });
 });
 
-test('doubts a nutrient on a page with no other sign of a soil test', () => {
+test('flags a nutrient on a page with no other sign of a soil test', () => {
   expect(readRows(['Nitrogen: 250 kg/ha'])).toEqual({ n: '250 (weakLabel)' });
 });
 

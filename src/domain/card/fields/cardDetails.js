@@ -1,5 +1,5 @@
 import { isValidIsoDate } from '../../dates.js';
-import { sortBy } from '../collections.js';
+import { sortBy } from '../../collections.js';
 import { findNearLine, MAX_LINE_OFFSET } from '../page/geometry.js';
 
 const MAX_VALUE_GAP = 20;

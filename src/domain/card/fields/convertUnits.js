@@ -1,7 +1,7 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
 import { roundToDecimals } from '../../numbers.js';
 import { getRangeRating, getRating } from '../../soil/rating.js';
-import { isMajority } from '../collections.js';
+import { isMajority } from '../../collections.js';
 import { hasKnownBounds } from '../printedClasses.js';
 import { getDigits } from '../strings.js';
 import { hasToken } from '../tokens/tokenize.js';
@@ -83,18 +83,18 @@ function lacksDecidingWord(entry, measurement) {
 
 /** Converts a measurement of N, P or K to kg/ha of N, P₂O₅ or K₂O, on printed evidence only. */
 export function convertUnits(entry, measurement) {
-  const doubts = [...measurement.doubts];
+  const uncertainties = [...measurement.uncertainties];
   let factor = 1;
   if (entry.unit === 'kg/acre') {
     factor = ACRES_PER_HECTARE;
-    doubts.push('convertedFromAcre');
+    uncertainties.push('convertedFromAcre');
   }
   if (isElemental(entry, measurement, factor)) {
     factor *= SOIL_PARAMETERS[entry.label.parameterId].oxideFactor;
-    doubts.push('convertedFromElement');
+    uncertainties.push('convertedFromElement');
   } else if (lacksDecidingWord(entry, measurement)) {
-    doubts.push('repairedValue');
+    uncertainties.push('repairedValue');
   }
   const converted = factor === 1 ? measurement : scaleMeasurement(measurement, factor);
-  return { ...converted, doubts };
+  return { ...converted, uncertainties };
 }

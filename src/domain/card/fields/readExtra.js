@@ -1,7 +1,7 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
 import { getComparisonValue } from '../../soil/rating.js';
 import { isPrintedClass } from '../printedClasses.js';
-import { assessDoubts } from './doubts.js';
+import { assessConfidence } from './uncertainty.js';
 import { findPrintedStatus } from './ratingWord.js';
 import { readMeasurement } from './readMeasurement.js';
 
@@ -19,8 +19,11 @@ function getStatus(parameterId, { value, range }) {
  * limits and no number is kept, so the card's own word wins a conflict.
  */
 export function readExtra(entry) {
-  const createExtra = (status, doubts, isConfirmed) => {
-    const { confidence } = assessDoubts([...entry.doubts, ...doubts], isConfirmed);
+  const createExtra = (status, uncertainties, isConfirmed) => {
+    const { confidence } = assessConfidence(
+      [...entry.uncertainties, ...uncertainties],
+      isConfirmed,
+    );
     return { status, confidence };
   };
   const printedStatus = findPrintedStatus(entry);
@@ -28,6 +31,7 @@ export function readExtra(entry) {
   if (!measurement) return printedStatus && createExtra(printedStatus, ['ratingOnly'], false);
 
   const status = getStatus(entry.label.parameterId, measurement);
-  if (!printedStatus) return createExtra(status, measurement.doubts, measurement.range !== null);
+  if (!printedStatus)
+    return createExtra(status, measurement.uncertainties, measurement.range !== null);
   return createExtra(printedStatus, status === printedStatus ? [] : ['ratingConflict'], true);
 }

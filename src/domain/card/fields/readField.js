@@ -3,16 +3,16 @@ import { isName } from '../tables/labels.js';
 import { isMacronutrient } from '../tables/units.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { convertUnits, rateMeasurement } from './convertUnits.js';
-import { assessDoubts } from './doubts.js';
+import { assessConfidence } from './uncertainty.js';
 import { findPrintedRating } from './ratingWord.js';
 import { readMeasurement } from './readMeasurement.js';
 
-function createField(entry, { value, range, doubts }, rating) {
+function createField(entry, { value, range, uncertainties }, rating) {
   const printedRating = findPrintedRating(entry);
   const conflicts = printedRating && printedRating !== rating ? ['ratingConflict'] : [];
   const isConfirmed = range !== null || printedRating !== null;
-  const { confidence, reason } = assessDoubts(
-    [...entry.doubts, ...doubts, ...conflicts],
+  const { confidence, reason } = assessConfidence(
+    [...entry.uncertainties, ...uncertainties, ...conflicts],
     isConfirmed,
   );
   const printedText = entry.quantity?.text ?? null;
@@ -36,9 +36,11 @@ function hasUnreadUnit(entry) {
   );
 }
 
-/** A doubtful value needs a sure position, and a printed name or other rows to vouch for it. */
-function supportsDoubtfulValue({ label, doubts, peers }, measurement) {
-  return doubts.length === 0 && (isName(label) || peers.length > 0 || measurement.range !== null);
+/** An uncertain value needs a sure position, and a printed name or other rows to confirm it. */
+function supportsUncertainValue({ label, uncertainties, peers }, measurement) {
+  return (
+    uncertainties.length === 0 && (isName(label) || peers.length > 0 || measurement.range !== null)
+  );
 }
 
 function readConvertedMeasurement(entry) {
@@ -46,11 +48,11 @@ function readConvertedMeasurement(entry) {
   if (!printed) return null;
 
   const isUnitUnread = !printed.range && hasUnreadUnit(entry);
-  const isDoubtful = printed.doubts.length > 0;
-  if (isDoubtful && (isUnitUnread || !supportsDoubtfulValue(entry, printed))) return null;
+  const isUncertain = printed.uncertainties.length > 0;
+  if (isUncertain && (isUnitUnread || !supportsUncertainValue(entry, printed))) return null;
 
-  const doubts = isUnitUnread ? ['weakLabel'] : printed.doubts;
-  const measurement = convertUnits(entry, { ...printed, doubts });
+  const uncertainties = isUnitUnread ? ['weakLabel'] : printed.uncertainties;
+  const measurement = convertUnits(entry, { ...printed, uncertainties });
   const highestValue = measurement.value ?? measurement.range.max ?? measurement.range.min;
   return highestValue <= SOIL_PARAMETERS[entry.label.parameterId].max ? measurement : null;
 }
@@ -67,5 +69,9 @@ export function readField(entry) {
   // A unit such as mg/dL shows that the row is not about soil.
   const printedRating = entry.unit === 'other' ? null : findPrintedRating(entry);
   if (!printedRating) return null;
-  return createField(entry, { value: null, range: null, doubts: ['ratingOnly'] }, printedRating);
+  return createField(
+    entry,
+    { value: null, range: null, uncertainties: ['ratingOnly'] },
+    printedRating,
+  );
 }

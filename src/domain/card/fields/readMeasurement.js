@@ -1,5 +1,5 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
-import { isMajority } from '../collections.js';
+import { isMajority } from '../../collections.js';
 import { readNumber } from './readNumber.js';
 import { readRange, repairClass } from './readRange.js';
 
@@ -31,14 +31,14 @@ function repairNumberToClass({ label, tokens, quantity }) {
 function isPoorlyRecognized(peers) {
   const damagedPeers = peers.filter(hasNumber).filter(({ label, tokens, quantity }) => {
     const number = readNumber({ label, tokens, quantity, peers });
-    return !number || number.doubts.length > 0;
+    return !number || number.uncertainties.length > 0;
   });
   return (
     damagedPeers.length >= Math.max(MIN_DAMAGED_PEER_COUNT, MIN_DAMAGED_PEER_SHARE * peers.length)
   );
 }
 
-/** Returns `{ value, range, doubts }` in the printed unit, or null when the entry has neither. */
+/** Returns `{ value, range, uncertainties }` in the printed unit, or null when the entry has neither. */
 export function readMeasurement(entry) {
   const { label, quantity, peers } = entry;
   if (!quantity || !hasUsableUnit(entry)) return null;
@@ -48,9 +48,9 @@ export function readMeasurement(entry) {
   if (!number) return isMajority(peers, hasNumber) ? null : repairNumberToClass(entry);
 
   // Among ranges, a number is probably a range that lost its sign, its dash or one bound.
-  const doubtedNumber = { ...number, doubts: [...number.doubts, 'repairedValue'] };
+  const uncertainNumber = { ...number, uncertainties: [...number.uncertainties, 'repairedValue'] };
   if (peers.length >= MIN_RANGE_PEER_COUNT && isMajority(peers, hasRange)) {
-    return repairNumberToClass(entry) ?? doubtedNumber;
+    return repairNumberToClass(entry) ?? uncertainNumber;
   }
-  return isPoorlyRecognized(peers) ? doubtedNumber : number;
+  return isPoorlyRecognized(peers) ? uncertainNumber : number;
 }

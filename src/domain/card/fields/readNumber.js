@@ -1,6 +1,6 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
 import { getRating } from '../../soil/rating.js';
-import { getMedian, isMajority } from '../collections.js';
+import { getMedian, isMajority } from '../../collections.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { findPrintedRating } from './ratingWord.js';
 
@@ -72,9 +72,9 @@ function isSplitNumber({ cell, index, text }, peers) {
   );
 }
 
-const createNumber = (value, ...doubts) => ({ value, range: null, doubts });
+const createNumber = (value, ...uncertainties) => ({ value, range: null, uncertainties });
 
-/** Returns `{ value, range: null, doubts }` for an entry's number, or null when it is unusable. */
+/** Returns `{ value, range: null, uncertainties }` for an entry's number, or null when it is unusable. */
 export function readNumber(entry) {
   const { parameterId } = entry.label;
   const { value, text, isRepaired } = entry.quantity;

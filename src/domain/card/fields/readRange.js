@@ -46,7 +46,8 @@ export function repairClass(parameterId, { text, range }) {
   const maxDistances = digits.length < MIN_DIGIT_COUNT_FOR_EDIT ? [0] : [0, 1];
   for (const maxDistance of maxDistances) {
     const matches = classes.filter((candidate) => hasDigits(candidate, digits, maxDistance));
-    if (matches.length === 1) return { value: null, range: matches[0], doubts: ['repairedValue'] };
+    if (matches.length === 1)
+      return { value: null, range: matches[0], uncertainties: ['repairedValue'] };
   }
   return null;
 }
@@ -70,18 +71,18 @@ function spansRatings(parameterId, { min, max }) {
     );
 }
 
-/** Returns `{ value: null, range, doubts }` for a printed range, or null when it is unusable. */
+/** Returns `{ value: null, range, uncertainties }` for a printed range, or null when it is unusable. */
 export function readRange(parameterId, quantity) {
   const { range } = quantity;
   const isValid = isValidRange(parameterId, range);
   const isRatingBand =
     isValid && hasKnownBounds(parameterId, range) && !spansRatings(parameterId, range);
   if (isRatingBand || isPrintedClass(parameterId, range)) {
-    return { value: null, range, doubts: quantity.isRepaired ? ['repairedValue'] : [] };
+    return { value: null, range, uncertainties: quantity.isRepaired ? ['repairedValue'] : [] };
   }
 
   const belongsToOtherRow = findClassOwners(range).length > 0;
   if (belongsToOtherRow) return null;
-  const unknownRange = isValid ? { value: null, range, doubts: ['repairedValue'] } : null;
+  const unknownRange = isValid ? { value: null, range, uncertainties: ['repairedValue'] } : null;
   return repairClass(parameterId, quantity) ?? unknownRange;
 }

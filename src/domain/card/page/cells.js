@@ -1,4 +1,4 @@
-import { getMedian, sortBy } from '../collections.js';
+import { getMedian, sortBy } from '../../collections.js';
 import { hasToken, normalizeText, tokenizeText } from '../tokens/tokenize.js';
 import { getBounds } from './geometry.js';
 

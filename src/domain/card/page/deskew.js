@@ -1,4 +1,4 @@
-import { findMinBy, getMedian } from '../collections.js';
+import { findMinBy, getMedian } from '../../collections.js';
 
 /** Returns the multiples of `step` up to ±`limit`, smallest magnitude first. */
 function listCandidates(step, limit) {

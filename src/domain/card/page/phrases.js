@@ -1,4 +1,4 @@
-import { findMinBy, getLast, sortBy } from '../collections.js';
+import { findMinBy, getLast, sortBy } from '../../collections.js';
 import { findNearLine } from './geometry.js';
 
 /** Distances are in heights of the two words. */

@@ -1,4 +1,4 @@
-import { getLast, isMajority } from '../collections.js';
+import { getLast, isMajority } from '../../collections.js';
 import { findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
 import {
   hasKnownBounds,
@@ -86,7 +86,7 @@ export function readClassColumns(cells, labelledEntries) {
       quantity,
       unit: null,
       peers: [],
-      doubts: isLabelled && !isAmbiguous ? [] : ['weakLabel'],
+      uncertainties: isLabelled && !isAmbiguous ? [] : ['weakLabel'],
     }));
   });
 }

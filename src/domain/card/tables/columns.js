@@ -1,4 +1,4 @@
-import { findMinBy, getLast, isMajority } from '../collections.js';
+import { findMinBy, getLast, isMajority } from '../../collections.js';
 import { getBounds, getHorizontalGap } from '../page/geometry.js';
 import { findNearestHeader } from './headers.js';
 

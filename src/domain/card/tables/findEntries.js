@@ -45,7 +45,9 @@ function isResultTable(entries, topic, reportedIds) {
   // Repeating a parameter of the result table is the mark of a dose list.
   if (entries.some(({ label }) => reportedIds.has(label.parameterId))) return false;
 
-  const hasClearValue = entries.some((entry) => hasValue(entry) && entry.doubts.length === 0);
+  const hasClearValue = entries.some(
+    (entry) => hasValue(entry) && entry.uncertainties.length === 0,
+  );
   return hasClearValue && (topic === 'soil' || entries.some(({ label }) => isName(label)));
 }
 
@@ -68,7 +70,7 @@ function rankTable(entries) {
  * Returns an entry for each parameter label in a table of soil test results:
  *
  * - `label`, the `tokens` of its row, its value `quantity` or null, and its `unit` or null
- * - `doubts`: the uncertainty reasons that the layout gives
+ * - `uncertainties`: the uncertainty reasons that the layout gives
  * - `peers`: the other entries of the table that have a value
  * - `rank`: higher for a table that is more likely to be the page's result table
  */
@@ -89,10 +91,12 @@ export function findEntries(cells) {
     const rank = rankTable(entries);
     return entries.map((entry) => {
       const isConfirmed = topic === 'soil' && isLabelConfirmed(entry, entries, parameterCount);
-      const doubts = isConfirmed ? entry.doubts : [...entry.doubts, 'weakLabel'];
+      const uncertainties = isConfirmed
+        ? entry.uncertainties
+        : [...entry.uncertainties, 'weakLabel'];
       const peers = entries.filter((other) => other !== entry && hasValue(other));
       const { label, tokens, quantity, unit } = entry;
-      return { label, tokens, quantity, unit, doubts, peers, rank };
+      return { label, tokens, quantity, unit, uncertainties, peers, rank };
     });
   });
 }

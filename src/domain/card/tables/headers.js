@@ -1,4 +1,4 @@
-import { findMinBy, getLast } from '../collections.js';
+import { findMinBy, getLast } from '../../collections.js';
 import { findInBand, getBounds, getHorizontalGap } from '../page/geometry.js';
 
 /** Leaves room for rows of other parameters between the header and the first label. */

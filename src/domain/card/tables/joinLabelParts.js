@@ -1,4 +1,4 @@
-import { getLast } from '../collections.js';
+import { getLast } from '../../collections.js';
 import { findNearLine, getHorizontalGap } from '../page/geometry.js';
 import { hasToken } from '../tokens/tokenize.js';
 

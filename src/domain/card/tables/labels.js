@@ -1,4 +1,4 @@
-import { getLast } from '../collections.js';
+import { getLast } from '../../collections.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { joinLabelParts } from './joinLabelParts.js';
 

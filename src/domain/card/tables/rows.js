@@ -1,4 +1,4 @@
-import { findMinBy, getLast, sortBy } from '../collections.js';
+import { findMinBy, getLast, sortBy } from '../../collections.js';
 import { findInBand, findNearLine, getHorizontalGap } from '../page/geometry.js';
 import { hasToken } from '../tokens/tokenize.js';
 

@@ -1,4 +1,4 @@
-import { getLast } from '../collections.js';
+import { getLast } from '../../collections.js';
 import { findNearLine, MAX_LINE_OFFSET } from '../page/geometry.js';
 import { hasKnownBounds } from '../printedClasses.js';
 import { hasToken } from '../tokens/tokenize.js';

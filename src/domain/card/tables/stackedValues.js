@@ -1,4 +1,4 @@
-import { getLast } from '../collections.js';
+import { getLast } from '../../collections.js';
 import { findInBand, findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { isPartOfText } from './columns.js';
@@ -60,7 +60,7 @@ function readStack(label, cells) {
     label,
     tokens: [...labelTokens, ...tokens],
     quantity: hasValue ? numbers[0] : null,
-    doubts: numbers.length > 1 ? ['misalignedValue'] : [],
+    uncertainties: numbers.length > 1 ? ['misalignedValue'] : [],
   };
 }
 

@@ -1,5 +1,5 @@
 import { SOIL_PARAMETERS } from '../../../data/soilParameters.js';
-import { getLast } from '../collections.js';
+import { getLast } from '../../collections.js';
 import { findInBand, findNearLine, getHorizontalGap, MAX_LINE_OFFSET } from '../page/geometry.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { findCellsAbove, getTableBounds } from './headers.js';

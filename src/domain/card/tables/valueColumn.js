@@ -1,4 +1,4 @@
-import { findMinBy, isMajority } from '../collections.js';
+import { findMinBy, isMajority } from '../../collections.js';
 import { findClassOwners, isAbnormalClass, isPrintedClass } from '../printedClasses.js';
 import { hasToken } from '../tokens/tokenize.js';
 import { findColumns, isPartOfText } from './columns.js';
@@ -72,9 +72,9 @@ function findAdjacentValues(columns) {
 }
 
 /** Returns whether another column of numbers, such as a second sample, could hold the values. */
-function hasRivalColumn(column, columns, rows) {
-  const rivals = columns.filter((other) => other !== column && coversRows(other, rows));
-  return rivals.some(({ candidates }) =>
+function hasCompetingColumn(column, columns, rows) {
+  const otherColumns = columns.filter((other) => other !== column && coversRows(other, rows));
+  return otherColumns.some(({ candidates }) =>
     isMajority(candidates, (candidate) => isDirectNumber(candidate) && !candidate.isFirst),
   );
 }
@@ -86,10 +86,12 @@ function isInOwnRow({ row, quantity }) {
   return isOwnClass || getRowOffset(row.label, quantity) <= MAX_ALIGNED_OFFSET;
 }
 
-function createEntry({ label, tokens }, candidate, doubts) {
-  if (!candidate) return { label, tokens, quantity: null, doubts: [] };
-  const rowDoubts = isInOwnRow(candidate) ? doubts : [...doubts, 'misalignedValue'];
-  return { label, tokens, quantity: candidate.quantity, doubts: rowDoubts };
+function createEntry({ label, tokens }, candidate, uncertainties) {
+  if (!candidate) return { label, tokens, quantity: null, uncertainties: [] };
+  const rowUncertainties = isInOwnRow(candidate)
+    ? uncertainties
+    : [...uncertainties, 'misalignedValue'];
+  return { label, tokens, quantity: candidate.quantity, uncertainties: rowUncertainties };
 }
 
 /** Returns the best aligned candidate of `row`. A `1` comes last: a table rule is often read so. */
@@ -106,9 +108,9 @@ function readHeadedTable(rows, columns) {
     headedColumns.find((headed) => coversRows(headed, rows)) ??
     findMinBy(headedColumns, ({ header }) => header.gap);
   const values = column?.candidates ?? [];
-  const hasRival = isMajority(values, isNumber) && hasRivalColumn(column, columns, rows);
-  const doubts = hasRival ? ['misalignedValue'] : [];
-  return rows.map((row) => createEntry(row, findInRow(values, row), doubts));
+  const isAmbiguous = isMajority(values, isNumber) && hasCompetingColumn(column, columns, rows);
+  const uncertainties = isAmbiguous ? ['misalignedValue'] : [];
+  return rows.map((row) => createEntry(row, findInRow(values, row), uncertainties));
 }
 
 function readUnheadedTable(rows, columns) {
@@ -116,20 +118,20 @@ function readUnheadedTable(rows, columns) {
   const columnValues = column?.candidates ?? [];
   const adjacentValues = findAdjacentValues(columns);
   const isRegular = columnValues.length >= MIN_COLUMN_LENGTH;
-  const doubts = hasRivalColumn(column, columns, rows) ? ['misalignedValue'] : [];
+  const uncertainties = hasCompetingColumn(column, columns, rows) ? ['misalignedValue'] : [];
 
   return rows.map((row) => {
     const adjacent = findInRow(adjacentValues, row);
-    if (adjacent && isInline(adjacent)) return createEntry(row, adjacent, doubts);
+    if (adjacent && isInline(adjacent)) return createEntry(row, adjacent, uncertainties);
 
     const inColumn = findInRow(columnValues, row);
     const isCertain = inColumn ? isMajority(columnValues, isDirect) : !isRegular;
-    const rowDoubts = isCertain ? doubts : [...doubts, 'misalignedValue'];
-    return createEntry(row, inColumn ?? adjacent, rowDoubts);
+    const rowUncertainties = isCertain ? uncertainties : [...uncertainties, 'misalignedValue'];
+    return createEntry(row, inColumn ?? adjacent, rowUncertainties);
   });
 }
 
-/** Returns an entry `{ label, tokens, quantity, doubts }` per row. `quantity` is null if blank. */
+/** Returns an entry `{ label, tokens, quantity, uncertainties }` per row. `quantity` is null if blank. */
 export function readValueColumn(rows, headers) {
   const allColumns = findColumns(rows, headers);
   // Values that run on from their labels line up with a header only by chance.

@@ -26,3 +26,8 @@ export function isMajority(items, predicate) {
 export function getLast(items) {
   return items[items.length - 1];
 }
+
+/** Returns an object with `getValue(id)` under each of `ids`. */
+export function mapIds(ids, getValue) {
+  return Object.fromEntries(ids.map((id) => [id, getValue(id)]));
+}
