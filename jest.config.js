@@ -13,6 +13,8 @@ function createPhoneProject(platform) {
 export default {
   // The first render of the navigator transforms React Native, which is slow on a cold cache.
   testTimeout: 90_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
