@@ -30,7 +30,6 @@ export default function Input({
         autoCorrect={false}
         inputMode={isNumeric ? 'decimal' : 'text'}
         enterKeyHint="done"
-        selectTextOnFocus={isNumeric}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}

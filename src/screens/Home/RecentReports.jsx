@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import AppText from '../../components/AppText.jsx';
 import ReportCard from '../../components/report/ReportCard.jsx';
 import { useReports } from '../../context/ReportsContext.jsx';
@@ -8,7 +9,8 @@ const RECENT_REPORT_COUNT = 3;
 
 export default function RecentReports() {
   const { t } = useTranslation();
-  const { status, reports } = useReports();
+  // Home is covered during a save, so its list must not delay the visible screen.
+  const { status, reports } = useDeferredValue(useReports());
 
   if (reports.length === 0) return status === 'ready' && <StartHint />;
   return (

@@ -52,7 +52,7 @@ export default function DetailsSection({ form, reading }) {
       <ErrorAnchor fieldNames={['ph']} firstError={firstError}>
         <Field
           inputMode="decimal"
-          selectTextOnFocus
+          selectTextOnFocus={values.ph.range !== null}
           label={t('parameter.ph')}
           value={values.ph.text}
           error={formatEntryError(t, 'ph', errors.ph)}

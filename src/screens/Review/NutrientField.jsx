@@ -48,6 +48,7 @@ export default memo(function NutrientField({
               isNumeric
               label={name}
               hasError={Boolean(error)}
+              selectTextOnFocus={entry.range !== null}
               value={entry.text}
               onChangeText={(text) => setFieldValue(nutrientId, createTypedEntry(nutrientId, text))}
               style={styles.half}
