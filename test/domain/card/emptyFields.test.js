@@ -166,3 +166,15 @@ test.each(
 )('reads nothing from %s', (_, rows) => {
   expect(parseRows(...rows)).toEqual(EMPTY_READING);
 });
+
+test('a blank block takes no rating word from the block on its left', () => {
+  const rows = [
+    ['Organic Carbon (OC)', 'Available Potassium (K)'],
+    ['0.42 %', '400 kg/ha'],
+    [],
+    ['Available Nitrogen (N)', 'Available Phosphorus (P)'],
+    ['250 kg/ha              Low'],
+  ];
+
+  expect(readRows(...rows)).toEqual({ oc: '0.42', n: '250', k: '400' });
+});

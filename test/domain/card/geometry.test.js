@@ -119,3 +119,17 @@ test.each([
 ])('turns text at %d° upright by %d°', (degrees, expected) => {
   expect(findUprightRotation(rotateResult(CLEAR_CARD_RESULT, degrees))).toBe(expected);
 });
+
+test('reads a value centred between two widely spaced lines of its label', () => {
+  const result = createRecognitionResult([
+    ['Parameter', 'Test Value', 'Unit'],
+    ['Organic Carbon', '0.42', '%'],
+    ['Available\nNitrogen (N)', '250', 'kg/ha'],
+  ]);
+  const spacedResult = mapWords(result, ({ text, frame }) => ({
+    text,
+    frame: { ...frame, top: frame.top * 1.4 },
+  }));
+
+  expect(summarizeFields(parseCard(spacedResult))).toEqual({ oc: '0.42', n: '250' });
+});

@@ -43,6 +43,7 @@ describe('elemental P and K', () => {
     [['Available Phosphorus', '20', 'kg P/ha'], { p: '45.8 (convertedFromElement)' }],
     [['Available Phosphorus (P)', '20', '11-26kg/ha'], { p: '45.8 (convertedFromElement)' }],
     [['Available Potassium (K)', '200', '120 - 280'], { k: '240 (convertedFromElement)' }],
+    [['Available Potassium (K)', '200', '120 280'], { k: '240 (convertedFromElement)' }],
     [['Available Phosphorus (P)', '20', 'Medium'], { p: '45.8 (convertedFromElement)' }],
     [['Available Phosphorus as P', '10', 'kg/acre'], { p: '56.6 (convertedFromAcre)' }],
   ])('converts %j', (row, expected) => {

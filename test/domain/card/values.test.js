@@ -10,6 +10,7 @@ describe('digits that are not the value', () => {
   test.each([
     ['Available P205 31', { p: '31' }],
     ['Available K20 310', { k: '310' }],
+    ['Available K30 310', { k: '310' }],
     ['Available (P,0.) 31', { p: '31' }],
     ['Phosphorus (P 2 O 5) 31', { p: '31' }],
     ['(0C) 0.42', { oc: '0.42' }],

@@ -36,11 +36,13 @@ function findReferences({ tokens, quantity }) {
   return tokens.filter((token) => token.type === 'quantity' && token !== quantity);
 }
 
-/** Compares digits only, since a range often loses its dash. */
+/** Compares digits only, since a range that loses its dash becomes one number or two. */
 function hasElementalReference(entry) {
   const { elementalRanges = [] } = SOIL_PARAMETERS[entry.label.parameterId];
   const elementalDigits = elementalRanges.map(getDigits);
-  return findReferences(entry).some(({ text }) => elementalDigits.includes(getDigits(text)));
+  const numbers = findReferences(entry).map(({ text }) => getDigits(text));
+  const pairs = numbers.slice(1).map((digits, index) => numbers[index] + digits);
+  return [...numbers, ...pairs].some((digits) => elementalDigits.includes(digits));
 }
 
 function hasOxideReference(entry) {

@@ -3,7 +3,8 @@ import { findNearLine, getHorizontalGap } from '../page/geometry.js';
 import { hasToken } from '../tokens/tokenize.js';
 
 const MIN_LINE_PITCH = 0.7;
-const MAX_LINE_PITCH = 2;
+const MAX_LINE_PITCH = 2.5;
+const MAX_UNKNOWN_LINE_PITCH = 2;
 const MAX_SYMBOL_GAP = 3;
 
 /** Returns whether `cell` can only be another line of `label`: `Available`, `(N)` or `(kg/ha)`. */
@@ -28,7 +29,8 @@ function addWrappedLines(label, cells) {
   const wrappedCells = adjacentCells.filter((cell) => continuesLabel(cell, label));
   const unknownLineYs = adjacentCells
     .filter((cell) => !wrappedCells.includes(cell) && !hasToken(cell, 'label'))
-    .map((cell) => cell.y);
+    .map((cell) => cell.y)
+    .filter((y) => Math.abs(y - label.y) <= MAX_UNKNOWN_LINE_PITCH);
   const valueYs = [
     label.y,
     ...wrappedCells.map((cell) => cell.y),

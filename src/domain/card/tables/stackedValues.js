@@ -45,6 +45,11 @@ function hasCloserNumberAbove(label, quantity, cells) {
     .some((cell) => isFreeNumber(cell.tokens[0]));
 }
 
+/** A block's rating word can be right-aligned, and so end just before the next block. */
+function isNeighbourRating(token, label) {
+  return token.type === 'rating' && token.right < label.span.left;
+}
+
 function readStack(label, cells) {
   const tokens = findCellsBelow(label, cells).flatMap((cell) => {
     // The values of narrow columns run together into one cell.
@@ -58,7 +63,7 @@ function readStack(label, cells) {
   );
   return {
     label,
-    tokens: [...labelTokens, ...tokens],
+    tokens: [...labelTokens, ...tokens.filter((token) => !isNeighbourRating(token, label))],
     quantity: hasValue ? numbers[0] : null,
     uncertainties: numbers.length > 1 ? ['misalignedValue'] : [],
   };

@@ -15,7 +15,7 @@ export function isMacronutrient({ label }) {
 
 /**
  * A bare `kg` remains of a partly recognized unit and states nothing. A short unit such as `%` also
- * occurs in Kannada noise and in the strength of a reagent, so its position must vouch for it.
+ * occurs in Kannada noise and in the strength of a reagent, so its position must confirm it.
  */
 function isUnitOfValue({ unit, cell, index }, { label, quantity }) {
   if (!unit || unit === 'kg') return false;

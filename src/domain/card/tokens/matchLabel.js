@@ -11,13 +11,13 @@ const SYMBOL_FORMS = [
   { style: 'bracketed', pattern: /[([{] ?(as )?([a-z0][a-z\d,.:; ]{0,7}?) ?(?:[)\]}]|$)/iy },
   { style: 'bracketed', pattern: /(as )?([A-Z0][A-Za-z\d,.]{0,4})\)/y },
   { style: 'bare', pattern: /(as )?(p ?2 ?o ?5|k ?2 ?o)(?!\w)/iy },
-  { style: 'bare', pattern: /(as )?([pk][25sz,.;]{1,2}[o0]{1,2}[5s,.]{0,2})(?!\w)/iy },
+  { style: 'bare', pattern: /(as )?([pk][235sz,.;]{1,2}[o0]{1,2}[5s,.]{0,2})(?!\w)/iy },
   { style: 'bare', pattern: /(as )?([oe]\. ?c|[a-z0][a-z])(?![a-z_])/iy },
   { style: 'bare', pattern: /([Aa]s )?([A-Z])(?![\w'])/y },
 ];
 
 /** Subscripts are dropped or misread: `P205`, `P,0.` and `P20s` all match once normalized. */
-const OXIDE_SYMBOL = /^(?:p[25sz]?o{1,2}[\ds]{0,2}|k[25sz]?o{1,2})$/;
+const OXIDE_SYMBOL = /^(?:p[235sz]?o{1,2}[\ds]{0,2}|k[235sz]?o{1,2})$/;
 const SYMBOL_PUNCTUATION = /[,.:; ]/g;
 const ZERO = /0/g;
 
