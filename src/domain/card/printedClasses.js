@@ -1,4 +1,5 @@
 import { NUTRIENT_IDS, SOIL_PARAMETERS } from '../../data/soilParameters.js';
+import { mapIds } from '../collections.js';
 import { getRangeRating } from '../soil/rating.js';
 
 /** Parameter ids in card order. */
@@ -10,9 +11,7 @@ function createClasses({ classLimits }) {
 }
 
 /** The ranges that an LRI card can print, by parameter id, lowest first. */
-export const PRINTED_CLASSES = Object.fromEntries(
-  PARAMETER_IDS.map((id) => [id, createClasses(SOIL_PARAMETERS[id])]),
-);
+export const PRINTED_CLASSES = mapIds(PARAMETER_IDS, (id) => createClasses(SOIL_PARAMETERS[id]));
 
 export function isPrintedClass(parameterId, range) {
   if (!range) return false;

@@ -12,7 +12,7 @@ import { convertCropFormToSelection } from './cropForm.js';
 import { getChangedFieldNames } from './draft.js';
 import { convertReadingToSoilForm, convertSoilFormToTest } from './soilForm.js';
 
-const PARAMETER_IDS = [...NUTRIENT_IDS, 'ph', ...EXTRA_PARAMETER_IDS];
+const EDITABLE_IDS = [...NUTRIENT_IDS, 'ph', ...EXTRA_PARAMETER_IDS];
 
 function getDoseInputs(soilTest, selection) {
   return [getDoseFactors(soilTest), getUnneededExtraIds(soilTest), selection];
@@ -53,7 +53,7 @@ function getEditedFields({ reading, soilForm, savedReport, savedInputs }) {
     ...getChangedFieldNames(originalForm, soilForm),
     ...(savedReport?.editedFields ?? []),
   ];
-  return PARAMETER_IDS.filter((id) => names.includes(id));
+  return EDITABLE_IDS.filter((id) => names.includes(id));
 }
 
 /** A name that was already blank at the last save keeps its stored default in any language. */

@@ -8,6 +8,7 @@ import {
   SOIL_PARAMETERS,
 } from '../../data/soilParameters.js';
 import { SOURCES } from '../../data/sources.js';
+import { mapIds } from '../collections.js';
 import { isValidIsoDate } from '../dates.js';
 import { AREA_GUNTAS_LIMITS, PLANT_COUNT_LIMITS } from '../dose/area.js';
 import { PHOSPHORUS_SOURCES } from '../dose/phosphorusSources.js';
@@ -85,11 +86,9 @@ for (const nutrientId of NUTRIENT_IDS) {
   nutrientFields[`${nutrientId}Rating`] = createChoice(RATINGS);
 }
 
-const statusFields = {};
-for (const parameterId of EXTRA_PARAMETER_IDS) {
-  const statuses = Object.values(SOIL_PARAMETERS[parameterId].statuses);
-  statusFields[parameterId] = createChoice(statuses).nullable();
-}
+const statusFields = mapIds(EXTRA_PARAMETER_IDS, (parameterId) =>
+  createChoice(Object.values(SOIL_PARAMETERS[parameterId].statuses)).nullable(),
+);
 
 /** The stored format of a report. */
 export const reportSchema = createRecord({

@@ -1,3 +1,4 @@
+import { getLast } from '../collections.js';
 import { roundToDecimals } from '../numbers.js';
 import { getTestTime } from './plots.js';
 import { getNutrientResult } from './reportFormat.js';
@@ -24,7 +25,7 @@ export function getTrendPoints(tests, nutrientId) {
 /** Returns the last value minus the first, or null unless both are measurements. */
 export function getMeasuredChange(points) {
   const firstValue = points[0].value;
-  const lastValue = points[points.length - 1].value;
+  const lastValue = getLast(points).value;
   if (firstValue === null || lastValue === null) return null;
   return roundToDecimals(lastValue - firstValue, 3);
 }

@@ -8,6 +8,7 @@ import ScrollContent from '../../components/frame/ScrollContent.jsx';
 import { useSlipSharing } from '../../components/report/useSlipSharing.jsx';
 import { useReports } from '../../context/ReportsContext.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
+import { getLast } from '../../domain/collections.js';
 import { getTestTime } from '../../domain/report/plots.js';
 import CropSelector from './CropSelector.jsx';
 import ReportActions from './ReportActions.jsx';
@@ -18,8 +19,7 @@ function ReportDetail({ report }) {
   const { recommendations } = report;
   const [selectedId, setSelectedId] = useState(null);
   const recommendation =
-    recommendations.find(({ id }) => id === selectedId) ??
-    recommendations[recommendations.length - 1];
+    recommendations.find(({ id }) => id === selectedId) ?? getLast(recommendations);
   const { shareSlip, isSharing, hiddenSlip } = useSlipSharing(report, recommendation);
   const subtitle = [report.farmerName, formatDate(getTestTime(report))].filter(Boolean).join(' · ');
 

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import Card from '../../components/Card.jsx';
 import StatusRow from '../../components/report/StatusRow.jsx';
 import { useTranslation } from '../../context/SettingsContext.jsx';
+import { getLast } from '../../domain/collections.js';
 import { getMeasuredChange, getTrendPoints } from '../../domain/report/trend.js';
 import TrendChart from './TrendChart.jsx';
 
@@ -21,7 +22,7 @@ export default memo(function TrendCard({ nutrientId, tests }) {
   const translation = useTranslation();
   const points = getTrendPoints(tests, nutrientId);
   const ratedPoints = points.filter((point) => point.rating !== null);
-  const latestRating = ratedPoints[ratedPoints.length - 1]?.rating ?? 'none';
+  const latestRating = getLast(ratedPoints)?.rating ?? 'none';
   return (
     <Card>
       <StatusRow

@@ -1,4 +1,5 @@
 import { SOIL_PARAMETERS } from '../../data/soilParameters.js';
+import { getLast } from '../../domain/collections.js';
 
 /** Top to bottom. Each band has the same height, so an extreme value flattens no other band. */
 export const BAND_RATINGS = ['high', 'medium', 'low'];
@@ -102,7 +103,7 @@ export function layOutLabels(labels, maxRight, marks = []) {
   const visibleLabels = [];
   for (const label of [...labels.slice(-1), ...labels.slice(0, -1)]) {
     const box = { ...label, left: clamp(label.x - label.width / 2, 0, maxRight - label.width) };
-    const isEndLabel = label === labels[0] || label === labels[labels.length - 1];
+    const isEndLabel = label === labels[0] || label === getLast(labels);
     const obstacles = isEndLabel ? visibleLabels : [...visibleLabels, ...markBoxes];
     if (!obstacles.some((other) => isOverlapping(box, other))) visibleLabels.push(box);
   }

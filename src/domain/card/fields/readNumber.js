@@ -25,11 +25,11 @@ function isTypical(parameterId, value) {
   return value > 0 && value >= typicalMin && value <= typicalMax;
 }
 
-const countDecimals = ({ quantity }) => DECIMALS.exec(quantity.text)?.[1].length ?? 0;
+const countPrintedDecimals = ({ quantity }) => DECIMALS.exec(quantity.text)?.[1].length ?? 0;
 
 /** Returns the integer with the decimal count of its column, if that makes it typical. */
 function restoreDecimalPoint(entry) {
-  const decimalCounts = entry.peers.map(countDecimals).filter((count) => count > 0);
+  const decimalCounts = entry.peers.map(countPrintedDecimals).filter((count) => count > 0);
   const decimalCount = getMedian(decimalCounts);
   const isUniform = isMajority(decimalCounts, (count) => count === decimalCount);
   if (decimalCounts.length < MIN_PEER_COUNT || !isUniform) return null;
@@ -51,12 +51,12 @@ function lacksDecimals(entry) {
 
   const { unit } = SOIL_PARAMETERS[parameterId];
   const peers = entry.peers.filter(({ label }) => SOIL_PARAMETERS[label.parameterId].unit === unit);
-  return peers.length >= MIN_PEER_COUNT && isMajority(peers, countDecimals);
+  return peers.length >= MIN_PEER_COUNT && isMajority(peers, countPrintedDecimals);
 }
 
 /** A third decimal that no other row has is probably a table rule or a doubled digit. */
 function hasExtraDecimal(entry) {
-  const isLong = (other) => countDecimals(other) > MAX_USUAL_DECIMAL_COUNT;
+  const isLong = (other) => countPrintedDecimals(other) > MAX_USUAL_DECIMAL_COUNT;
   return isLong(entry) && !entry.peers.some(isLong);
 }
 

@@ -1,5 +1,5 @@
 import { getMedian, sortBy } from '../../collections.js';
-import { hasToken, normalizeText, tokenizeText } from '../tokens/tokenize.js';
+import { hasToken, normalizeWord, tokenizeText } from '../tokens/tokenize.js';
 import { getBounds } from './geometry.js';
 
 /** Returns the x of character `index` in the text of a phrase. */
@@ -15,7 +15,7 @@ function getCharacterX({ words, wordTexts }, index) {
 }
 
 function tokenizePhrase(words) {
-  const wordTexts = words.map((word) => normalizeText(word.text));
+  const wordTexts = words.map((word) => normalizeWord(word.text));
   const text = wordTexts.join(' ');
   return { words, wordTexts, text, tokens: tokenizeText(text) };
 }

@@ -28,7 +28,7 @@ const MIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Replaces Kannada digits, subscripts and typographic marks with their ASCII forms. */
-export function normalizeText(text) {
+export function normalizeWord(text) {
   if (PLAIN_WORD.test(text)) return text;
 
   let normalized = convertKannadaDigits(text);
