@@ -1,15 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.js';
 
-async function scanAndSave(app, fileName) {
-  await app.chooseFile('home.upload', `dev/samples/${fileName}`);
-  await app.pressButton('review.next');
-  await app.enterCrop('ragi_rainfed', { acres: '2', guntas: '15' });
-  await app.pressButton('crop.calculate');
-  await app.pressButton('result.save');
-  await app.pressButton('result.goToHistory');
-}
-
 test('check 10: scan to save works with no request to another origin', async ({
   app,
   context,
@@ -25,8 +16,9 @@ test('check 10: scan to save works with no request to another origin', async ({
   );
   await app.open({ settings: { voiceOn: true } });
   await app.pressButton('home.scan');
+  await app.waitForCamera();
 
-  await scanAndSave(app, 'clear-card.png');
+  await app.scanAndSave('clear-card.png');
 
   await expect(app.getReportCards()).toHaveText(/My plot.*Low.*Low.*Medium.*High/);
   expect(foreignUrls).toEqual([]);
@@ -45,7 +37,7 @@ test('reads the ranges of a Kannada LRI card', async ({ app }) => {
 
 test('shows the saved card image after a reload', async ({ app, page }) => {
   await app.open();
-  await scanAndSave(app, 'clear-card.png');
+  await app.scanAndSave('clear-card.png');
 
   await page.reload();
   await app.getReportCards().click();

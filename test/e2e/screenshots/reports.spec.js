@@ -65,6 +65,16 @@ defineScreenshots('long names and a damaged record', async ({ app, capture }) =>
   await capture('history-long-names');
   await app.getReportCards().click();
   await capture('detail-long-names', { isLong: true });
+  await app.pressButton('detail.removeCrop');
+  await capture('detail-remove-crop-dialog');
+});
+
+defineScreenshots('report with its photo', async ({ app, capture }) => {
+  await app.open();
+  await app.scanAndSave('lri-card.png');
+  await app.getReportCards().click();
+  await app.getText('photo.label').scrollIntoViewIfNeeded();
+  await capture('detail-photo');
 });
 
 defineScreenshots('report detail and trends', async ({ app, page, capture }) => {

@@ -1,4 +1,5 @@
 import { SAMPLE_REPORTS } from '../../../dev/sampleReports.js';
+import { createRecognitionResult, EMPTY_RESULT } from '../../fakes/recognizer.js';
 import { defineScreenshots } from '../support/defineScreenshots.js';
 
 const SCANS = {
@@ -17,6 +18,33 @@ for (const [state, fileName] of Object.entries(SCANS)) {
     await capture(`photo-${state}`);
   });
 }
+
+const PARTIAL_RESULT = createRecognitionResult([
+  ['Organic Carbon (OC)', '0.42', '%'],
+  ['Available Nitrogen (N)', '250', 'kg/ha', 'High'],
+  ['Available Phosphorus (P)', '12', 'ppm'],
+  ['Available Zinc (Zn)', '1.2', 'ppm', 'Deficient'],
+]);
+
+defineScreenshots('partly read card', async ({ app, page, capture }) => {
+  await app.open({
+    modifyAdapters: ({ recognizer }) => {
+      recognizer.recognize = async () => window.recognitionResult;
+    },
+  });
+  const setResult = (result) =>
+    page.evaluate(`window.recognitionResult = ${JSON.stringify(result)}`);
+  await setResult(PARTIAL_RESULT);
+  await app.chooseFile('home.upload', 'dev/samples/clear-card.png');
+  await app.getText('review.incomplete').waitFor();
+  await capture('review-incomplete', { isLong: true });
+  await setResult(EMPTY_RESULT);
+  await app.pressButton('review.retake');
+  await app.waitForCamera();
+  await app.chooseFile('home.upload', 'dev/samples/unrelated-page.png');
+  await app.getText('review.retakeUnread').waitFor();
+  await capture('review-retake-unread');
+});
 
 defineScreenshots('manual entry', async ({ app, page, capture }) => {
   await app.open({ reports: SAMPLE_REPORTS });

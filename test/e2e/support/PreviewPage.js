@@ -49,6 +49,11 @@ export class PreviewPage {
     await this.page.getByRole('button', { name: this.t('common.back'), exact: true }).click();
   }
 
+  /** expo-camera configures a browser stream after it starts, and warns if it closes meanwhile. */
+  async waitForCamera() {
+    await this.page.waitForFunction(() => document.querySelector('video')?.currentTime > 1);
+  }
+
   async chooseFile(buttonKey, file) {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressButton(buttonKey);
@@ -87,6 +92,16 @@ export class PreviewPage {
     const ageBand = crop.ageBands.at(ageIndex);
     if (ageBand) await this.getOption(formatAge(ageBand.fromYear, ageBand.toYear)).click();
     for (const [name, text] of Object.entries(size)) await this.getField(`crop.${name}`).fill(text);
+  }
+
+  /** Saves a ragi dose from a card in `dev/samples/`, and ends on History. */
+  async scanAndSave(fileName) {
+    await this.chooseFile('home.upload', `dev/samples/${fileName}`);
+    await this.pressButton('review.next');
+    await this.enterCrop('ragi_rainfed', { acres: '2', guntas: '15' });
+    await this.pressButton('crop.calculate');
+    await this.pressButton('result.save');
+    await this.pressButton('result.goToHistory');
   }
 
   async swipeLeft(locator) {
